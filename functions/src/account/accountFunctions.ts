@@ -1,0 +1,6 @@
+// Owner: account
+import type { FunctionDependencies } from '../dependencies';
+
+export function createAccountFunctions(_dependencies: FunctionDependencies): object {
+  return {};
+}

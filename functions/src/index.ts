@@ -1,0 +1,7 @@
+// Owner: notifications
+import { createFunctions } from './createFunctions';
+
+export = createFunctions({
+  mailer: { secrets: [], send: () => Promise.reject(new Error('mailer is not configured')) },
+  getMediaBaseUrl: () => 'http://127.0.0.1:9199',
+});

@@ -1,0 +1,23 @@
+// Owner: notifications
+import { FieldValue } from 'firebase-admin/firestore';
+import type { NotificationEvent } from '../../../src/features/notifications/notificationRecord';
+import { firestore, type DocumentWriter } from '../common/database';
+
+interface QueuedNotification {
+  id: string;
+  userId: string;
+  event: NotificationEvent;
+}
+
+/** Adds a notification record to the caller's commit. Its push is sent afterwards. */
+export function queueNotification(
+  writer: DocumentWriter,
+  { id, userId, event }: QueuedNotification,
+): void {
+  writer.set(firestore.doc(`notifications/${id}`), {
+    userId,
+    event,
+    isRead: false,
+    createdAt: FieldValue.serverTimestamp(),
+  });
+}

@@ -1,0 +1,6 @@
+// Owner: readings
+import type { FunctionDependencies } from '../dependencies';
+
+export function createReadingsFunctions(_dependencies: FunctionDependencies): object {
+  return {};
+}

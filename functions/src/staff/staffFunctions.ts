@@ -1,0 +1,6 @@
+// Owner: lead
+import type { FunctionDependencies } from '../dependencies';
+
+export function createStaffFunctions(_dependencies: FunctionDependencies): object {
+  return {};
+}

@@ -1,0 +1,4 @@
+// Owner: account
+export const account = {};
+
+export const accountErrors = {};

@@ -1,0 +1,4 @@
+// Owner: library
+export const audio = {};
+
+export const audioErrors = {};

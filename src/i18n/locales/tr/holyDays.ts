@@ -1,0 +1,4 @@
+// Owner: prayer
+export const holyDays = {};
+
+export const holyDaysErrors = {};

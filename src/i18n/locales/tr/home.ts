@@ -1,0 +1,4 @@
+// Owner: lead
+export const home = {};
+
+export const homeErrors = {};

@@ -1,0 +1,4 @@
+// Owner: library
+export const library = {};
+
+export const libraryErrors = {};

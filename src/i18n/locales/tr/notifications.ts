@@ -1,0 +1,4 @@
+// Owner: notifications
+export const notifications = {};
+
+export const notificationsErrors = {};

@@ -1,0 +1,4 @@
+// Owner: orders
+export const orders = {};
+
+export const ordersErrors = {};

@@ -1,0 +1,4 @@
+// Owner: prayer
+export const prayerTimes = {};
+
+export const prayerTimesErrors = {};

@@ -1,0 +1,4 @@
+// Owner: reader
+export const reader = {};
+
+export const readerErrors = {};

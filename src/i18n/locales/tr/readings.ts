@@ -1,0 +1,4 @@
+// Owner: readings
+export const readings = {};
+
+export const readingsErrors = {};

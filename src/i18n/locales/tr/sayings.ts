@@ -1,0 +1,4 @@
+// Owner: lead
+export const sayings = {};
+
+export const sayingsErrors = {};

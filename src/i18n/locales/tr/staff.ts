@@ -1,0 +1,4 @@
+// Owner: lead
+export const staff = {};
+
+export const staffErrors = {};
