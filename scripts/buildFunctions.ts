@@ -1,0 +1,4 @@
+import { buildSync } from 'esbuild';
+import { productionFunctionsBuild } from './tooling/functionsBuild';
+
+buildSync(productionFunctionsBuild);
