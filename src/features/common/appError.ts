@@ -21,3 +21,7 @@ export class AppError extends Error {
 export function hasErrorCode(error: unknown, code: ErrorCode): error is AppError {
   return error instanceof AppError && error.code === code;
 }
+
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline') || hasErrorCode(error, 'unreachable');
+}

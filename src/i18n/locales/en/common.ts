@@ -13,6 +13,7 @@ export const common: typeof tr.common = {
   retry: 'Try again',
   search: 'Search',
   clear: 'Clear',
+  clearSearch: 'Clear search',
   loading: 'Loading',
   more: 'More actions',
   optional: '{{label}} (optional)',

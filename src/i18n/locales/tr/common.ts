@@ -11,6 +11,7 @@ export const common = {
   retry: 'Yeniden dene',
   search: 'Ara',
   clear: 'Temizle',
+  clearSearch: 'Aramayı temizle',
   loading: 'Yükleniyor',
   more: 'Diğer işlemler',
   optional: '{{label}} (isteğe bağlı)',

@@ -1,0 +1,6 @@
+// Owner: notifications
+import type { PushService } from '../../src/services/pushService';
+
+export function createFakePushService(): PushService {
+  return {};
+}

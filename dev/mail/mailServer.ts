@@ -1,0 +1,4 @@
+// Owner: notifications
+export async function startMailServer(): Promise<{ close: () => Promise<void> }> {
+  return { close: async () => {} };
+}

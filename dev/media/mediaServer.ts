@@ -1,0 +1,4 @@
+// Owner: library
+export async function startMediaServer(): Promise<{ close: () => Promise<void> }> {
+  return { close: async () => {} };
+}

@@ -1,0 +1,4 @@
+// Owner: reader
+export function BrowserReaderWebView(): null {
+  return null;
+}

@@ -1,0 +1,10 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { registerApp } from '../../src/app/registerApp';
+import { createDevAdapters } from '../createDevAdapters';
+import { createBrowserAdapters } from './adapters/browserAdapters';
+
+registerApp(createDevAdapters(createBrowserAdapters(), browserLocalPersistence));
+
+AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });

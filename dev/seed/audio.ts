@@ -1,0 +1,4 @@
+// Owner: library
+import type { SeedContext } from './seedContext';
+
+export async function seedAudio(_context: SeedContext): Promise<void> {}

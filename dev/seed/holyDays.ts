@@ -1,0 +1,4 @@
+// Owner: prayer
+import type { SeedContext } from './seedContext';
+
+export async function seedHolyDays(_context: SeedContext): Promise<void> {}

@@ -1,0 +1,4 @@
+// Owner: readings
+import type { SeedContext } from './seedContext';
+
+export async function seedReadings(_context: SeedContext): Promise<void> {}

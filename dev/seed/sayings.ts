@@ -1,0 +1,4 @@
+// Owner: lead
+import type { SeedContext } from './seedContext';
+
+export async function seedSayings(_context: SeedContext): Promise<void> {}

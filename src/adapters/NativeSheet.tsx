@@ -1,0 +1,52 @@
+import { TrueSheet } from '@lodev09/react-native-true-sheet';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { NativeSheetProps } from '../services/nativeComponents';
+import { radii } from '../theme/layout';
+
+export function NativeSheet({
+  isOpen,
+  onClose,
+  backgroundColor,
+  grabberColor,
+  closeLabel,
+  children,
+}: NativeSheetProps): ReactElement {
+  const sheet = useRef<TrueSheet>(null);
+  const scrollView = useRef<ScrollView>(null);
+  // TrueSheet warns when it is presented or dismissed twice.
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    if (isOpen !== isPresented.current) {
+      isPresented.current = isOpen;
+      void (isOpen ? sheet.current?.present() : sheet.current?.dismiss());
+    }
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    if (isPresented.current) {
+      isPresented.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <TrueSheet
+      ref={sheet}
+      scrollableRef={scrollView}
+      detents={['auto']}
+      cornerRadius={radii.sheet}
+      // On iOS 26, `backgroundColor` alone only tints the system's glass.
+      backgroundColor={backgroundColor}
+      backgroundStyle={{ backgroundColor }}
+      grabberOptions={{ color: grabberColor }}
+      accessibilityOptions={{ grabberLabel: closeLabel }}
+      onDidDismiss={handleDismiss}
+    >
+      <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" nestedScrollEnabled>
+        {children}
+      </ScrollView>
+    </TrueSheet>
+  );
+}

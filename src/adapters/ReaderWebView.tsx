@@ -1,0 +1,4 @@
+// Owner: reader
+export function ReaderWebView(): null {
+  return null;
+}

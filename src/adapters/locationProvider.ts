@@ -1,0 +1,6 @@
+// Owner: prayer
+import type { LocationProvider } from '../services/locationProvider';
+
+export function createLocationProvider(): LocationProvider {
+  return {};
+}

@@ -1,0 +1,95 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { Column } from './Stack';
+
+function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isEnabled, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('common.keepEditing')}
+      isDestructive
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
+
+interface FormScreenProps<Values extends FieldValues, Output> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  /** Receives the parsed values. A rejection is shown above the button, and the values stay. */
+  onSubmit: (values: Output) => Promise<void>;
+  /** False for forms whose input is not worth a question, such as sign-in. */
+  confirmsDiscard?: boolean;
+  /** Drawn below the submit button. */
+  secondaryActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen with fields and a submit button, which asks before typed text is thrown away. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  confirmsDiscard = true,
+  secondaryActions,
+  children,
+}: FormScreenProps<Values, Output>): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
+    control: form.control,
+  });
+
+  const submitForm = form.handleSubmit(async (values) => {
+    Keyboard.dismiss();
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <Column gap="lg">
+        {children}
+        {errors.root && <Banner tone="error" message={errors.root.message} />}
+        <Button label={submitLabel} isLoading={isSubmitting} onPress={() => void submitForm()} />
+      </Column>
+      {secondaryActions}
+      <DiscardGuard
+        isEnabled={confirmsDiscard && isDirty && !isSubmitting && !isSubmitSuccessful}
+      />
+    </Screen>
+  );
+}

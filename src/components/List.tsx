@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ListQueryState } from '../hooks/queryState';
+import { useTheme } from '../hooks/useTheme';
+import { SCREEN_MARGIN, spacing } from '../theme/layout';
+import { QueryBanner, QueryView } from './QueryView';
+import { ScrollBody } from './Screen';
+import { CardSkeleton } from './Skeleton';
+import { Column } from './Stack';
+
+interface ListProps<Item> {
+  query: ListQueryState<Item>;
+  /** Rows are recycled, so a row keeps no state of its own. */
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactNode;
+  /** One row's skeleton. */
+  skeleton?: ReactNode;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+  gap?: keyof typeof spacing;
+}
+
+/** A paged list with its loading, empty, failed and offline states. */
+export function List<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  skeleton = <CardSkeleton />,
+  header,
+  gap = 'md',
+}: ListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const canLoadMore = query.hasMore === true && !query.error;
+
+  if (!query.data?.length) {
+    const skeletons = (
+      <>
+        {skeleton}
+        {skeleton}
+        {skeleton}
+      </>
+    );
+    return (
+      <ScrollBody>
+        {header}
+        <QueryView query={query} skeleton={skeletons}>
+          {() => emptyState}
+        </QueryView>
+      </ScrollBody>
+    );
+  }
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => (
+        <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={
+        header || query.error ? (
+          <Column gap="md" style={styles.header}>
+            {header}
+            <QueryBanner query={query} />
+          </Column>
+        ) : null
+      }
+      ListFooterComponent={canLoadMore ? <ActivityIndicator color={colors.brandText} /> : null}
+      onEndReached={canLoadMore ? query.loadMore : undefined}
+      // Otherwise an item added at the top appears above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+});

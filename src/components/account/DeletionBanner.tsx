@@ -1,0 +1,4 @@
+// Owner: account
+export function DeletionBanner(): null {
+  return null;
+}

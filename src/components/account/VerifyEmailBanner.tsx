@@ -1,0 +1,4 @@
+// Owner: account
+export function VerifyEmailBanner(): null {
+  return null;
+}

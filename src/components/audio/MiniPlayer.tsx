@@ -1,0 +1,4 @@
+// Owner: library
+export function MiniPlayer(): null {
+  return null;
+}

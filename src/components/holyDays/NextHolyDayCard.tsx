@@ -1,0 +1,4 @@
+// Owner: prayer
+export function NextHolyDayCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// Owner: notifications
+export function HolyDayReminderToggles(_props: { holyDayId: string }): null {
+  return null;
+}

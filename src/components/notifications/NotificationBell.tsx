@@ -1,0 +1,4 @@
+// Owner: notifications
+export function NotificationBell(): null {
+  return null;
+}

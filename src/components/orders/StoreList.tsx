@@ -1,0 +1,4 @@
+// Owner: orders
+export function StoreList(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// Owner: prayer
+export function NextPrayerCard(): null {
+  return null;
+}

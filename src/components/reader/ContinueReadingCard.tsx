@@ -1,0 +1,4 @@
+// Owner: reader
+export function ContinueReadingCard(): null {
+  return null;
+}

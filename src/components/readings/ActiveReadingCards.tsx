@@ -1,0 +1,4 @@
+// Owner: readings
+export function ActiveReadingCards(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+// Owner: account
+export function useSessionSync(): void {}

@@ -1,0 +1,4 @@
+// Owner: notifications
+export function useNotificationPermissionPrompt(): () => void {
+  return () => {};
+}

@@ -1,0 +1,2 @@
+// Owner: prayer
+export function usePrayerTimesSync(): void {}

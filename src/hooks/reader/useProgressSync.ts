@@ -1,0 +1,2 @@
+// Owner: reader
+export function useProgressSync(): void {}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const TYPING_DELAY_MS = 200;
+
+/** Follows `value` once typing has paused, so that a search is not sent for each letter. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}

@@ -1,0 +1,6 @@
+// Owner: library
+import type { ScreenLoaders } from '../routes';
+
+export type LibraryRoutes = { FreeBookDetail: { bookId: string } };
+
+export const libraryScreens: ScreenLoaders<LibraryRoutes> = {};

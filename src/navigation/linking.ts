@@ -1,0 +1,34 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootRoutes } from './routes';
+
+export function createLinking(websiteUrl: string): LinkingOptions<RootRoutes> {
+  return {
+    prefixes: ['rahle://', websiteUrl],
+    config: {
+      // Puts the tabs under a linked screen, so that "back" stays in the app.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Home: '',
+            Readings: 'readings',
+            Times: 'times',
+            Library: 'library',
+            Profile: 'profile',
+          },
+        },
+        ReadingDetail: 'readings/:readingId',
+        Reader: 'books/:bookId/read',
+        HolyDays: 'holy-days',
+        HolyDayDetail: 'holy-days/:holyDayId',
+        Sayings: 'sayings',
+        SayingDetail: 'sayings/:sayingId',
+        MyOrders: 'orders',
+        OrderDetail: 'orders/:orderId',
+        Notifications: 'notifications',
+        NotificationSettings: 'notifications/settings',
+        PrivacyNotice: 'privacy',
+      },
+    },
+  };
+}

@@ -1,0 +1,4 @@
+// Owner: account
+export function ProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// Owner: lead
+export function HomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// Owner: library
+export function LibraryScreen(): null {
+  return null;
+}

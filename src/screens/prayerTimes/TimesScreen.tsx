@@ -1,0 +1,4 @@
+// Owner: prayer
+export function TimesScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// Owner: readings
+export function ReadingsScreen(): null {
+  return null;
+}

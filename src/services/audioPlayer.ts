@@ -1,0 +1,2 @@
+// Owner: library
+export type AudioPlayer = object;

@@ -1,0 +1,84 @@
+import {
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  query,
+  startAfter,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+} from 'firebase/firestore';
+import type { z } from 'zod';
+import { withTimeout } from '../../features/common/withTimeout';
+import { assertOnline, REQUEST_TIMEOUT_MS, type FirebaseClient } from './client';
+import { toAppError } from './errors';
+
+export const PAGE_SIZE = 20;
+
+export type PageCursor = DocumentSnapshot | null;
+
+export interface Page<Item> {
+  items: Item[];
+  /** Null on the last page. */
+  nextCursor: PageCursor;
+}
+
+export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodType<Value>): Value {
+  return schema.parse({ ...snapshot.data(), id: snapshot.id });
+}
+
+// Offline, the plain `getDoc` and `getDocs` resolve from an empty cache instead of failing.
+async function readFromServer<Snapshot>(
+  client: FirebaseClient,
+  read: () => Promise<Snapshot>,
+): Promise<Snapshot> {
+  assertOnline(client);
+  try {
+    return await withTimeout(read(), REQUEST_TIMEOUT_MS);
+  } catch (error) {
+    throw toAppError(error);
+  }
+}
+
+/** Resolves to null if the document does not exist. */
+export async function fetchDocument<Value>(
+  client: FirebaseClient,
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  const snapshot = await readFromServer(client, () => getDocFromServer(reference));
+  return snapshot.exists() ? parseDocument(snapshot, schema) : null;
+}
+
+export async function fetchPage<Item>(
+  client: FirebaseClient,
+  orderedQuery: Query,
+  schema: z.ZodType<Item>,
+  { cursor, pageSize = PAGE_SIZE }: { cursor: PageCursor; pageSize?: number },
+): Promise<Page<Item>> {
+  const pageQuery = query(orderedQuery, ...(cursor ? [startAfter(cursor)] : []), limit(pageSize));
+  const { docs } = await readFromServer(client, () => getDocsFromServer(pageQuery));
+  return {
+    items: docs.map((snapshot) => parseDocument(snapshot, schema)),
+    nextCursor: docs[pageSize - 1] ?? null,
+  };
+}
+
+/** Reads every match, page by page, for results that the device keeps whole. */
+export async function fetchAllPages<Item>(
+  client: FirebaseClient,
+  orderedQuery: Query,
+  schema: z.ZodType<Item>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: PageCursor = null;
+  do {
+    const page: Page<Item> = await fetchPage(client, orderedQuery, schema, {
+      cursor,
+      pageSize: 500,
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}

@@ -1,0 +1,4 @@
+// Owner: library
+export interface MediaStore {
+  getUrl(fileKey: string): Promise<string>;
+}

@@ -1,0 +1,2 @@
+// Owner: notifications
+export type PushService = object;

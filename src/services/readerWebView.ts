@@ -1,0 +1,2 @@
+// Owner: reader
+export type ReaderWebViewProps = object;

@@ -1,0 +1,2 @@
+// Owner: prayer
+export type ViewCapture = object;
