@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ListQueryState } from '../hooks/queryState';
 import { useTheme } from '../hooks/useTheme';
@@ -19,6 +19,8 @@ interface ListProps<Item> {
   /** Scrolls with the list, above it. */
   header?: ReactNode;
   gap?: keyof typeof spacing;
+  /** The list returns to its top when this changes: pass the search text or the filter. */
+  scrollResetKey?: unknown;
 }
 
 /** A paged list with its loading, empty, failed and offline states. */
@@ -29,9 +31,13 @@ export function List<Item extends { id: string }>({
   skeleton = <CardSkeleton />,
   header,
   gap = 'md',
+  scrollResetKey,
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const canLoadMore = query.hasMore === true && !query.error;
+  const list = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
 
   if (!query.data?.length) {
     const skeletons = (
@@ -52,6 +58,7 @@ export function List<Item extends { id: string }>({
   }
   return (
     <FlashList
+      ref={list}
       data={query.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (

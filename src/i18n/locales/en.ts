@@ -2,14 +2,13 @@ import { account, accountErrors } from './en/account';
 import { audio, audioErrors } from './en/audio';
 import { common, commonErrors } from './en/common';
 import { holyDays, holyDaysErrors } from './en/holyDays';
-import { home, homeErrors } from './en/home';
 import { library, libraryErrors } from './en/library';
 import { notifications, notificationsErrors } from './en/notifications';
 import { orders, ordersErrors } from './en/orders';
 import { prayerTimes, prayerTimesErrors } from './en/prayerTimes';
 import { reader, readerErrors } from './en/reader';
 import { readings, readingsErrors } from './en/readings';
-import { sayings, sayingsErrors } from './en/sayings';
+import { sayings } from './en/sayings';
 import { staff, staffErrors } from './en/staff';
 
 export const en = {
@@ -17,7 +16,6 @@ export const en = {
   account,
   audio,
   holyDays,
-  home,
   library,
   notifications,
   orders,
@@ -31,14 +29,12 @@ export const en = {
     ...accountErrors,
     ...audioErrors,
     ...holyDaysErrors,
-    ...homeErrors,
     ...libraryErrors,
     ...notificationsErrors,
     ...ordersErrors,
     ...prayerTimesErrors,
     ...readerErrors,
     ...readingsErrors,
-    ...sayingsErrors,
     ...staffErrors,
   },
 };

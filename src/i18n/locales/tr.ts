@@ -2,14 +2,13 @@ import { account, accountErrors } from './tr/account';
 import { audio, audioErrors } from './tr/audio';
 import { common, commonErrors } from './tr/common';
 import { holyDays, holyDaysErrors } from './tr/holyDays';
-import { home, homeErrors } from './tr/home';
 import { library, libraryErrors } from './tr/library';
 import { notifications, notificationsErrors } from './tr/notifications';
 import { orders, ordersErrors } from './tr/orders';
 import { prayerTimes, prayerTimesErrors } from './tr/prayerTimes';
 import { reader, readerErrors } from './tr/reader';
 import { readings, readingsErrors } from './tr/readings';
-import { sayings, sayingsErrors } from './tr/sayings';
+import { sayings } from './tr/sayings';
 import { staff, staffErrors } from './tr/staff';
 
 export const tr = {
@@ -17,7 +16,6 @@ export const tr = {
   account,
   audio,
   holyDays,
-  home,
   library,
   notifications,
   orders,
@@ -31,14 +29,12 @@ export const tr = {
     ...accountErrors,
     ...audioErrors,
     ...holyDaysErrors,
-    ...homeErrors,
     ...libraryErrors,
     ...notificationsErrors,
     ...ordersErrors,
     ...prayerTimesErrors,
     ...readerErrors,
     ...readingsErrors,
-    ...sayingsErrors,
     ...staffErrors,
   },
 };

@@ -1,6 +1,23 @@
-// Owner: lead
 import type * as tr from '../tr/sayings';
 
-export const sayings: typeof tr.sayings = {};
-
-export const sayingsErrors: typeof tr.sayingsErrors = {};
+export const sayings: typeof tr.sayings = {
+  title: 'Sayings',
+  detailTitle: 'Saying',
+  daily: 'Today’s saying',
+  search: 'Search sayings',
+  favourites: 'Favourites',
+  author: 'Author',
+  category: 'Category',
+  all: 'All',
+  showAll: 'All sayings',
+  addFavourite: 'Add to favourites',
+  removeFavourite: 'Remove from favourites',
+  moreByAuthor: 'More by this author',
+  moreInCategory: 'More in this category',
+  emptyTitle: 'No sayings yet',
+  emptyMessage: 'Sayings appear here once the foundation publishes them.',
+  noFavouritesTitle: 'No favourites yet',
+  noFavouritesMessage: 'Tap the heart beside a saying to keep it here.',
+  noMatchesMessage: 'No saying matches this search and these filters.',
+  notFoundTitle: 'Saying not found',
+};

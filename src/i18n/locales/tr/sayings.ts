@@ -1,4 +1,21 @@
-// Owner: lead
-export const sayings = {};
-
-export const sayingsErrors = {};
+export const sayings = {
+  title: 'Sözler',
+  detailTitle: 'Söz',
+  daily: 'Günün sözü',
+  search: 'Sözlerde ara',
+  favourites: 'Favorilerim',
+  author: 'Söyleyen',
+  category: 'Konu',
+  all: 'Tümü',
+  showAll: 'Bütün sözler',
+  addFavourite: 'Favorilere ekle',
+  removeFavourite: 'Favorilerden çıkar',
+  moreByAuthor: 'Diğer sözleri',
+  moreInCategory: 'Bu konudaki sözler',
+  emptyTitle: 'Henüz söz yok',
+  emptyMessage: 'Vakıf söz yayımladığında burada görünür.',
+  noFavouritesTitle: 'Favori sözünüz yok',
+  noFavouritesMessage: 'Beğendiğiniz bir sözün yanındaki kalbe dokunun; burada toplansın.',
+  noMatchesMessage: 'Bu arama ve seçimlere uyan bir söz yok.',
+  notFoundTitle: 'Söz bulunamadı',
+};

@@ -1,4 +1,0 @@
-// Owner: lead
-export const home = {};
-
-export const homeErrors = {};
