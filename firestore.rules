@@ -59,5 +59,17 @@ service cloud.firestore {
     match /foundationSettings/{settingsId} {
       allow read;
     }
+
+    // The id is `{userId}_{sayingId}`.
+    match /favourites/{favouriteId} {
+      allow get: if isOwner(favouriteId.split('_')[0]);
+      allow list: if isOwner(resource.data.userId);
+      allow create: if isActiveOwner(request.resource.data.userId)
+        && hasExactKeys(request.resource.data, ['userId', 'sayingId', 'createdAt'])
+        && favouriteId == request.auth.uid + '_' + request.resource.data.sayingId
+        && request.resource.data.createdAt == request.time
+        && exists(/databases/$(database)/documents/sayings/$(request.resource.data.sayingId));
+      allow delete: if isActiveOwner(resource.data.userId);
+    }
   }
 }
