@@ -1,6 +1,50 @@
-// Owner: library
 import type * as tr from '../tr/library';
 
-export const library: typeof tr.library = {};
+export const library: typeof tr.library = {
+  segments: { store: 'Store', freeBooks: 'Free books', audio: 'Audio' },
+  myOrders: 'My orders',
+  emptyTitle: 'No free books yet',
+  emptyMessage: 'The foundation’s free publications will appear here as they are added.',
+  browseStore: 'Browse the store',
+  detailTitle: 'Book',
+  missingTitle: 'Book not found',
+  missingMessage: 'This book may have been withdrawn.',
+  backToLibrary: 'Back to the library',
+  about: 'About this book',
+  licence: 'Licence',
+  size: 'Size',
+  version: 'Version',
+  kilobytes: '{{value}} KB',
+  megabytes: '{{value}} MB',
+  downloaded: 'Downloaded',
+  downloading: 'Downloading · {{percent}}%',
+  percentRead: '{{percent}}% read',
+  finished: 'Finished',
+  download: 'Download',
+  downloadWithSize: 'Download · {{size}}',
+  cancelDownload: 'Cancel download',
+  read: 'Read',
+  continueReading: 'Continue reading',
+  actionLabel: '{{action}}: {{title}}',
+  updateTitle: 'New version available',
+  updateMessage: 'You will keep your place.',
+  update: 'Update',
+  oldVersionKept: 'You can keep reading the version you have.',
+  deleteDownload: 'Remove from device',
+  deleteTitle: 'Remove this book from your device?',
+  deleteMessage: 'Your place and bookmarks are kept, and you can download the book again.',
+  deleteRetiredMessage: 'This book has been withdrawn, so you cannot download it again.',
+  delete: 'Remove',
+  deleted: 'Book removed from your device',
+};
 
-export const libraryErrors: typeof tr.libraryErrors = {};
+export const libraryErrors: typeof tr.libraryErrors = {
+  invalidMediaKey: 'Enter the file’s path, such as books/title.json, not its full address.',
+  mediaNotFound: 'The file was not found on the server. Try again later.',
+  bookFileInvalid: 'The book arrived incomplete or damaged. Please try again.',
+  bookFileTooLarge: 'The book is too large to download. Please let the foundation know.',
+  bookFormatTooNew: 'Update the app to download this book.',
+  downloadNotSaved: 'The book could not be saved. Free some space on your device and try again.',
+  downloadDamaged:
+    'The copy of this book on your device cannot be opened. Please download it again.',
+};

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, Text, View } from 'react-native';
+import type { Book } from '../../features/library/book';
+import { useMediaUrl } from '../../hooks/library/useMediaUrl';
+import { coverColors } from '../../theme/coverColors';
+import { radii } from '../../theme/layout';
+import { fonts } from '../../theme/typography';
+
+export const COVER_ASPECT_RATIO = 9 / 13;
+export const LIST_COVER_WIDTH = 72;
+
+const MIN_WIDTH_WITH_AUTHOR = 110;
+
+// Literata's letters average about 0.6 em.
+const LETTER_WIDTH_EM = 0.62;
+
+interface BookCoverProps {
+  book: Pick<Book, 'title' | 'author' | 'coverKey'>;
+  width?: number;
+}
+
+function pickBackgroundColor(title: string): string | undefined {
+  const checksum = [...title].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  return coverColors.backgrounds[checksum % coverColors.backgrounds.length];
+}
+
+/** The largest size at which the title's longest word fits on a line. */
+function getTitleFontSize(title: string, lineWidth: number): number {
+  const letterCount = Math.max(7, ...title.split(' ').map((word) => word.length));
+  return lineWidth / (letterCount * LETTER_WIDTH_EM);
+}
+
+/**
+ * The image lies over a typographic cover, which therefore shows while the image loads, and
+ * wherever it is missing or fails. Screen readers skip it: the title is always beside it.
+ */
+export function BookCover({ book, width = LIST_COVER_WIDTH }: BookCoverProps): ReactElement {
+  const imageUrl = useMediaUrl(book.coverKey);
+  const padding = width * 0.11;
+  const fontSize = getTitleFontSize(book.title, width - 2 * padding);
+  const backgroundColor = pickBackgroundColor(book.title);
+
+  return (
+    <View aria-hidden style={[styles.cover, { width, backgroundColor }]}>
+      <View style={[styles.labels, { padding, paddingTop: padding * 1.5 }]}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={4}
+          style={[styles.title, { fontSize, lineHeight: fontSize * 1.3 }]}
+        >
+          {book.title}
+        </Text>
+        {width >= MIN_WIDTH_WITH_AUTHOR && (
+          <Text allowFontScaling={false} numberOfLines={2} style={styles.author}>
+            {book.author}
+          </Text>
+        )}
+      </View>
+      {imageUrl && (
+        // The key stops a recycled row from showing the previous book's image.
+        <Image key={imageUrl} source={{ uri: imageUrl }} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: COVER_ASPECT_RATIO, overflow: 'hidden', borderRadius: radii.small },
+  labels: { flex: 1, justifyContent: 'space-between' },
+  title: { fontFamily: fonts.serifStrong, color: coverColors.text },
+  author: { fontFamily: fonts.serif, fontSize: 11, lineHeight: 15, color: coverColors.text },
+});
