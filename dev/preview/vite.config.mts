@@ -21,5 +21,7 @@ export default defineConfig(({ command }) => ({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
+    // Libraries' "use client" directives mean nothing without server rendering.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 }));
