@@ -1,4 +1,54 @@
-// Owner: prayer
-export const holyDays = {};
+export const holyDays = {
+  title: 'Dinî günler',
+  detailTitle: 'Dinî gün',
+  today: 'Bugün',
+  tonight: 'Bu akşam',
+  tomorrow: 'Yarın',
+  inDays: '{{count}} gün sonra',
+  past: 'Geçti',
+  gregorianDate: 'Miladi',
+  hijriDate: 'Hicri',
+  eveningNote: 'Gece, bu günün akşam vaktiyle başlar.',
+  emptyTitle: 'Yaklaşan dinî gün yok',
+  emptyMessage: 'Vakıf takvimi güncellediğinde dinî günler burada görünür.',
+  notFoundTitle: 'Bu gün takvimde yok',
+  notFoundMessage: 'Vakıf bu günü takvimden kaldırmış olabilir.',
+  showAll: 'Dinî günlere bak',
+  names: {
+    mevlid: 'Mevlid Kandili',
+    regaib: 'Regaib Kandili',
+    mirac: 'Miraç Kandili',
+    berat: 'Berat Kandili',
+    ramadanStart: 'Ramazan başlangıcı',
+    kadir: 'Kadir Gecesi',
+    ramadanFeast: 'Ramazan Bayramı',
+    sacrificeFeast: 'Kurban Bayramı',
+  },
+  descriptions: {
+    mevlid: 'Hz. Muhammed’in (s.a.v.) doğumunun anıldığı, Rebiülevvel ayının 12. gecesidir.',
+    regaib: 'Recep ayının ilk cuma gecesidir. Üç ayların ilk kandilidir.',
+    mirac: 'Hz. Muhammed’in (s.a.v.) İsrâ ve Miraç’ının anıldığı, Recep ayının 27. gecesidir.',
+    berat: 'Şaban ayının 15. gecesidir. Dua ve tövbeyle geçirilmesi gelenek olmuştur.',
+    ramadanStart: 'Oruç ayının ilk günüdür. İlk teravih bir önceki akşam kılınır.',
+    kadir:
+      'Kur’an-ı Kerim’in indirilmeye başlandığı gecedir. Ramazan ayının 27. gecesinde idrak edilir.',
+    ramadanFeast: 'Ramazan orucunun ardından, Şevval ayının ilk günü başlar ve üç gün sürer.',
+    sacrificeFeast: 'Hac mevsiminde, Zilhicce ayının 10. günü başlar ve dört gün sürer.',
+  },
+  hijriMonths: [
+    'Muharrem',
+    'Safer',
+    'Rebiülevvel',
+    'Rebiülahir',
+    'Cemaziyelevvel',
+    'Cemaziyelahir',
+    'Recep',
+    'Şaban',
+    'Ramazan',
+    'Şevval',
+    'Zilkade',
+    'Zilhicce',
+  ],
+};
 
 export const holyDaysErrors = {};

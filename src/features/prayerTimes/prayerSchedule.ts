@@ -1,0 +1,33 @@
+import { PRAYER_NAMES, type PrayerDay, type PrayerName } from './prayerDay';
+
+export interface PrayerTime {
+  name: PrayerName;
+  day: PrayerDay;
+  instant: number;
+}
+
+/** Every time of `days`, in order. */
+export function listPrayerTimes(days: PrayerDay[]): PrayerTime[] {
+  return days.flatMap((day) =>
+    PRAYER_NAMES.map((name) => ({ name, day, instant: day.instants[name] })),
+  );
+}
+
+/** The day that the city's calendar shows at `now`. */
+export function findCurrentDay(days: PrayerDay[], now: number): PrayerDay | undefined {
+  return days.find((day) => day.startsAt <= now && now < day.endsAt);
+}
+
+/** The first time after `now`, which can be yesterday's night or tomorrow's imsak. */
+export function findNextPrayer(days: PrayerDay[], now: number): PrayerTime | undefined {
+  const unfinishedDays = days.filter((day) => day.instants.night > now);
+  return listPrayerTimes(unfinishedDays.slice(0, 1)).find((time) => time.instant > now);
+}
+
+/** Formats as `HH:mm:ss`, and never below zero. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
+  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
+    .map((part) => String(Math.floor(part)).padStart(2, '0'))
+    .join(':');
+}
