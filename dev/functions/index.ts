@@ -1,7 +1,14 @@
-// Owner: notifications
 import { createFunctions } from '../../functions/src/createFunctions';
+import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
+import { createFakePushService } from '../fakes/fakePushService';
+import { HOST, PORTS } from '../settings';
 
 export = createFunctions({
-  mailer: { secrets: [], send: () => Promise.reject(new Error('mailer is not configured')) },
-  getMediaBaseUrl: () => 'http://127.0.0.1:9199',
+  mailer: createSmtpMailer(() => ({
+    host: HOST,
+    port: PORTS.smtp,
+    from: 'Rahle <rahle@example.com>',
+  })),
+  pushSender: createFakePushService(),
+  getMediaBaseUrl: () => `http://${HOST}:${PORTS.media}`,
 });

@@ -1,2 +1,1 @@
-// Owner: notifications
-export type PushService = object;
+export type { PushClient as PushService } from '../features/notifications/pushService';

@@ -1,7 +1,8 @@
-// Owner: notifications
 import { FieldValue } from 'firebase-admin/firestore';
 import type { NotificationEvent } from '../../../src/features/notifications/notificationRecord';
 import { firestore, type DocumentWriter } from '../common/database';
+import { enqueueJob } from '../delivery/deliveryQueue';
+import { PUSH_COLLECTION_NAME } from './pushQueue';
 
 interface QueuedNotification {
   id: string;
@@ -9,7 +10,7 @@ interface QueuedNotification {
   event: NotificationEvent;
 }
 
-/** Adds a notification record to the caller's commit. Its push is sent afterwards. */
+/** Adds a notification record to the caller's commit. Its push is sent afterwards, and retried. */
 export function queueNotification(
   writer: DocumentWriter,
   { id, userId, event }: QueuedNotification,
@@ -20,4 +21,5 @@ export function queueNotification(
     isRead: false,
     createdAt: FieldValue.serverTimestamp(),
   });
+  enqueueJob(writer, PUSH_COLLECTION_NAME, { id, userId, payload: event });
 }
