@@ -71,5 +71,39 @@ service cloud.firestore {
         && exists(/databases/$(database)/documents/sayings/$(request.resource.data.sayingId));
       allow delete: if isActiveOwner(resource.data.userId);
     }
+
+    match /notificationPrefs/{userId} {
+      function isTimeOfDay(value) {
+        return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+      }
+
+      function isValidPrefs(prefs) {
+        return prefs.keys().hasOnly([
+            'userId', 'prayer', 'reading', 'holyDay', 'order', 'dailySaying',
+            'quietStart', 'quietEnd', 'timezone', 'language', 'pushToken'
+          ])
+          && prefs.userId == userId
+          && prefs.prayer is bool
+          && prefs.reading is bool
+          && prefs.holyDay is bool
+          && prefs.order is bool
+          && prefs.dailySaying is bool
+          && ((prefs.quietStart == null && prefs.quietEnd == null)
+            || (isTimeOfDay(prefs.quietStart) && isTimeOfDay(prefs.quietEnd)))
+          && isText(prefs.timezone, 1, 64)
+          && prefs.language in ['tr', 'en']
+          && (!('pushToken' in prefs) || isText(prefs.pushToken, 1, 4096));
+      }
+
+      allow get: if isOwner(userId);
+      allow create, update: if isActiveOwner(userId) && isValidPrefs(request.resource.data);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isOwner(resource.data.userId);
+      allow update: if isActiveOwner(resource.data.userId)
+        && changesOnly(['isRead'])
+        && request.resource.data.isRead == true;
+    }
   }
 }
