@@ -60,6 +60,26 @@ service cloud.firestore {
       allow read;
     }
 
+    match /users/{userId} {
+      function hasValidDetails(profile) {
+        return isText(profile.displayName, 2, 60)
+          && profile.initials is string
+          && profile.initials.matches('(\\p{L}\\p{M}*){1,4}')
+          && (profile.phone == null || profile.phone.matches('[+]?[0-9]{10,13}'))
+          && (profile.cityId == null || isText(profile.cityId, 1, 128));
+      }
+
+      allow get: if isOwner(userId);
+      allow update: if isOwner(userId)
+        && resource.data.status != 'deleted'
+        && changesOnly(['displayName', 'initials', 'phone', 'cityId'])
+        && hasValidDetails(request.resource.data);
+    }
+
+    match /feedback/{feedbackId} {
+      allow read: if isStaff();
+    }
+
     // The id is `{userId}_{sayingId}`.
     match /favourites/{favouriteId} {
       allow get: if isOwner(favouriteId.split('_')[0]);
