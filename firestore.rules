@@ -92,6 +92,51 @@ service cloud.firestore {
       allow delete: if isActiveOwner(resource.data.userId);
     }
 
+    // The id starts with the owner's, so a document that does not exist yet has an owner too.
+    function hasOwnId(documentId) {
+      return isSignedIn() && documentId.matches(request.auth.uid + '_.+');
+    }
+
+    function isFraction(value) {
+      return value is number && value >= 0 && value <= 1;
+    }
+
+    function isBookPosition(data, timeKey) {
+      return hasExactKeys(data,
+          ['userId', 'bookId', 'bookVersion', 'chapter', 'offset', 'fraction', 'excerpt', timeKey])
+        && isText(data.bookId, 1, 128)
+        && data.bookVersion is int
+        && data.chapter is int && data.chapter >= 0
+        && isFraction(data.offset)
+        && isFraction(data.fraction)
+        && isText(data.excerpt, 0, 120);
+    }
+
+    match /readingProgress/{progressId} {
+      // A timestamp far in the future would make every later position look stale.
+      function isValidProgress(data) {
+        return isActiveOwner(data.userId)
+          && isBookPosition(data, 'updatedAt')
+          && progressId == data.userId + '_' + data.bookId
+          && data.updatedAt < request.time + duration.value(10, 'm');
+      }
+
+      allow get: if hasOwnId(progressId);
+      allow list: if isOwner(resource.data.userId);
+      allow create: if isValidProgress(request.resource.data);
+      allow update: if isValidProgress(request.resource.data)
+        && request.resource.data.updatedAt > resource.data.updatedAt;
+    }
+
+    match /bookmarks/{bookmarkId} {
+      allow get: if hasOwnId(bookmarkId);
+      allow list, delete: if isOwner(resource.data.userId);
+      allow create: if hasOwnId(bookmarkId)
+        && isActiveOwner(request.resource.data.userId)
+        && isBookPosition(request.resource.data, 'createdAt')
+        && request.resource.data.createdAt == request.time;
+    }
+
     match /notificationPrefs/{userId} {
       function isTimeOfDay(value) {
         return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
