@@ -66,7 +66,7 @@ export function DateField({
         isOpen={isPickerOpen}
         title={labels.label}
         mode="date"
-        initialValue={dayjs(value ?? today).toDate()}
+        initialValue={dayjs(value || today).toDate()}
         minimumDate={minimumDate ? dayjs(minimumDate).toDate() : undefined}
         onConfirm={(date) => onChange(getLocalDate(date.getTime()))}
         onClose={() => setIsPickerOpen(false)}

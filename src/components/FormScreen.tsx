@@ -52,7 +52,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   confirmsDiscard?: boolean;
   /** Drawn below the submit button. */
   secondaryActions?: ReactNode;
-  children: ReactNode;
+  /** A function receives `submitForm`, for the keyboard's return key in the last field. */
+  children: ReactNode | ((submitForm: () => void) => ReactNode);
 }
 
 /** A screen with fields and a submit button, which asks before typed text is thrown away. */
@@ -70,7 +71,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     control: form.control,
   });
 
-  const submitForm = form.handleSubmit(async (values) => {
+  const validateAndSubmit = form.handleSubmit(async (values) => {
     Keyboard.dismiss();
     try {
       await onSubmit(values);
@@ -79,12 +80,18 @@ export function FormScreen<Values extends FieldValues, Output>({
     }
   });
 
+  function submitForm(): void {
+    if (!isSubmitting) {
+      void validateAndSubmit();
+    }
+  }
+
   return (
     <Screen header={<ScreenHeader title={title} />}>
       <Column gap="lg">
-        {children}
+        {typeof children === 'function' ? children(submitForm) : children}
         {errors.root && <Banner tone="error" message={errors.root.message} />}
-        <Button label={submitLabel} isLoading={isSubmitting} onPress={() => void submitForm()} />
+        <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
       </Column>
       {secondaryActions}
       <DiscardGuard

@@ -1,8 +1,7 @@
 import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { z } from 'zod';
 import { AppError, isConnectionError } from '../features/common/appError';
-import type { StorageEntry } from '../services/deviceStorage';
+import { addUpdateTime, type StorageEntry } from '../services/deviceStorage';
 import type { Observer } from '../services/firebase/subscriptions';
 import type { QueryState } from './queryState';
 import { useIsOnline } from './useIsOnline';
@@ -26,12 +25,6 @@ export interface LiveQueryState<Data> extends QueryState<Data> {
 }
 
 const OFFLINE_ERROR = new AppError('offline', 'the device has no network connection');
-
-function addUpdateTime<Data>(
-  entry: StorageEntry<Data>,
-): StorageEntry<{ data: Data; updatedAt: number }> {
-  return { ...entry, schema: z.object({ data: entry.schema, updatedAt: z.number() }) };
-}
 
 /** A Firestore subscription in the query cache. Unchanged parts of `data` keep their identity. */
 export function useLiveQuery<Data>({

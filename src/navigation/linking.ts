@@ -18,6 +18,7 @@ export function createLinking(websiteUrl: string): LinkingOptions<RootRoutes> {
           },
         },
         ReadingDetail: 'readings/:readingId',
+        FreeBookDetail: 'books/:bookId',
         Reader: 'books/:bookId/read',
         HolyDays: 'holy-days',
         HolyDayDetail: 'holy-days/:holyDayId',

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -17,6 +17,13 @@ export interface StorageEntry<Value> {
 /** The key of an entry that belongs to a user and is removed at sign-out. */
 export function getUserKey(userId: string, name: string): string {
   return `user/${userId}/${name}`;
+}
+
+/** The entry in which a live query saves its last result, with the time of that result. */
+export function addUpdateTime<Data>(
+  entry: StorageEntry<Data>,
+): StorageEntry<{ data: Data; updatedAt: number }> {
+  return { ...entry, schema: z.object({ data: entry.schema, updatedAt: z.number() }) };
 }
 
 function parseStoredValue<Value>(entry: StorageEntry<Value>, json: string): Value | undefined {

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PushClient } from '../features/notifications/pushService';
 import type { AudioPlayer } from './audioPlayer';
 import type { Haptics, NetworkMonitor, ShareDialog, SplashScreen } from './device';
 import type { DeviceStorage, KeyValueStorage } from './deviceStorage';
@@ -8,7 +9,6 @@ import type { LocalNotifications } from './localNotifications';
 import type { LocationProvider } from './locationProvider';
 import type { MediaStore } from './mediaStore';
 import type { NativeDatePickerProps, NativeSheetProps } from './nativeComponents';
-import type { PushService } from './pushService';
 import type { ReaderWebViewProps } from './readerWebView';
 import type { ViewCapture } from './viewCapture';
 
@@ -34,7 +34,7 @@ export interface Adapters extends DeviceAdapters {
   firebaseSettings: FirebaseSettings;
   mediaStore: MediaStore;
   /** Null while the foundation has no push vendor. */
-  pushService: PushService | null;
+  pushService: PushClient | null;
   /** The origin of the links that open the app. */
   websiteUrl: string;
 }

@@ -6,9 +6,12 @@ import { useNotificationSettingsStore } from './notificationSettingsStore';
 import { useReaderAppearanceStore } from './readerAppearanceStore';
 import { useSessionStore } from './sessionStore';
 
+function applyLanguage(): void {
+  void i18n.changeLanguage(getLanguage());
+}
+
 export async function hydrateStores(storage: DeviceStorage): Promise<void> {
   await storage.load();
-  useLanguageStore.subscribe(() => void i18n.changeLanguage(getLanguage()));
   const stores = [
     useLanguageStore,
     useSessionStore,
@@ -17,4 +20,6 @@ export async function hydrateStores(storage: DeviceStorage): Promise<void> {
     useNotificationSettingsStore,
   ];
   stores.forEach((store) => store.hydrate(storage));
+  applyLanguage();
+  useLanguageStore.subscribe(applyLanguage);
 }

@@ -40,11 +40,12 @@ export function createParagraphSchema({ min, max, errorCode }: TextLimits): z.Zo
 }
 
 /** A Turkish keyboard capitalises "i" to "İ" and lowers "I" to "ı"; an address has neither. */
-export const emailSchema = z
+export const emailTextSchema = z
   .string()
   .overwrite((text) => text.replace(/[İı]/g, 'i').trim().toLowerCase())
-  .max(254, withErrorCode('invalidEmail'))
-  .regex(z.regexes.email, withErrorCode('invalidEmail'));
+  .max(254, withErrorCode('invalidEmail'));
+
+export const emailSchema = emailTextSchema.regex(z.regexes.email, withErrorCode('invalidEmail'));
 
 /** 10 to 13 digits, with an optional leading `+`; typed separators are dropped. */
 export const phoneSchema = z

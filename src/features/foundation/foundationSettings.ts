@@ -25,3 +25,8 @@ export const EMPTY_FOUNDATION_SETTINGS: FoundationSettings = {
   returnCarrier: '',
   paymentInstructions: '',
 };
+
+/** The law requires every detail in a sale's preliminary information. */
+export function isFoundationComplete(settings: FoundationSettings): boolean {
+  return Object.values(settings).every((detail) => detail !== '');
+}

@@ -14,8 +14,6 @@ import { useToday } from '../useClock';
 import { useServices } from '../useServices';
 import { useStoredValue } from '../useStoredValue';
 
-export const SAYINGS_QUERY_KEY = ['sayings'];
-
 /** Reads from the device's sayings, and brings them up to date in the background. */
 function useSavedSayings<Data>(
   read: (storage: DeviceStorage) => Data | undefined,
@@ -26,7 +24,7 @@ function useSavedSayings<Data>(
   const isMissing = data === undefined;
 
   const { error, refetch } = useQuery({
-    queryKey: SAYINGS_QUERY_KEY,
+    queryKey: ['sayings'],
     queryFn: async () => {
       await (isMissing ? downloadSayings : syncSayings)(firebase, storage);
       return null;

@@ -8,14 +8,16 @@ import { ContinueReadingCard } from '../../components/reader/ContinueReadingCard
 import { ActiveReadingCards } from '../../components/readings/ActiveReadingCards';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { useTodayLabel } from '../../hooks/prayerTimes/useTodayLabel';
 import { DailySayingCard } from './DailySayingCard';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const todayLabel = useTodayLabel();
   return (
     <Screen
       header={
-        <TabHeader title={t('common.appName')}>
+        <TabHeader title={t('common.appName')} caption={todayLabel}>
           <NotificationBell />
         </TabHeader>
       }

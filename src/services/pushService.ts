@@ -1,1 +1,0 @@
-export type { PushClient as PushService } from '../features/notifications/pushService';
