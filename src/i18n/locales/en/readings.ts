@@ -1,6 +1,140 @@
-// Owner: readings
 import type * as tr from '../tr/readings';
 
-export const readings: typeof tr.readings = {};
+export const readings: typeof tr.readings = {
+  untitled: 'Reading',
+  sectionTitle: 'Section {{sectionNumber}}',
+  heldSections_one: 'You have section {{numbers}}',
+  heldSections_other: 'You have {{count}} sections',
+  status: { completed: 'Completed', closed: 'Closed' },
+  states: { free: 'Free', taken: 'Taken', finished: 'Finished' },
+  counts: {
+    free: '{{sectionCount}} free',
+    taken: '{{sectionCount}} being read',
+    finished: '{{sectionCount}} finished',
+    takenAndFinished: '{{takenCount}} taken · {{finishedCount}} finished',
+    finishedOfAll: '{{sectionCount}} / 30 finished',
+  },
+  due: {
+    date: 'Due {{date}}',
+    daysLeft: '{{dayCount}} days left',
+    tomorrow: 'Due tomorrow',
+    today: 'Due today',
+    overdue: 'Overdue',
+  },
+  guest: {
+    title: 'Join a reading',
+    message: 'Sign in to see the open readings and take a section.',
+    invitedMessage: 'Sign in to see this reading and take a section.',
+  },
+  list: {
+    newReading: 'New reading',
+    open: {
+      label: 'Open',
+      emptyTitle: 'No open readings',
+      emptyMessage: 'When a foundation member starts a reading, it appears here.',
+      emptyAction: 'See ended readings',
+    },
+    joined: {
+      label: 'Joined',
+      emptyTitle: 'You have not joined a reading yet',
+      emptyMessage: 'When you take a section of an open reading, it appears here.',
+      emptyAction: 'See open readings',
+    },
+    ended: {
+      label: 'Ended',
+      emptyTitle: 'No ended readings',
+      emptyMessage: 'Completed and closed readings appear here.',
+      emptyAction: 'See open readings',
+    },
+  },
+  detail: {
+    invite: 'Send an invitation',
+    you: 'You',
+    pages: 'Pages {{firstPage}}–{{lastPage}}',
+    completedMessage: 'All thirty sections have been read. May Allah accept it.',
+    closedMessage: 'Sections of this reading can no longer be taken.',
+    erasedIntention: 'The intention was removed because its author deleted their account.',
+    notFoundTitle: 'Reading not found',
+    notFoundMessage: 'It may have been removed, or its link may be incomplete.',
+    notFoundAction: 'Back to readings',
+  },
+  section: {
+    surahs: 'Surahs',
+    pages: 'Pages',
+    dueDate: 'Due date',
+    holder: 'Reader',
+    remaining_one: 'You can take {{count}} more section in this reading.',
+    remaining_other: 'You can take {{count}} more sections in this reading.',
+    nameNotice: 'Only the organiser sees your name; others see your initials.',
+    releaseLater: 'You can release this section once the due date has passed.',
+    take: 'Take',
+    assign: 'Assign to someone else',
+    finish: 'Mark finished',
+    finishForOther: 'Mark finished for them',
+    undoFinish: 'Undo finished',
+    release: 'Release',
+    releaseForOther: 'Release for them',
+    releaseMessage: 'The section becomes free for someone else to take. Release it?',
+    releaseForOtherMessage:
+      'Its reader loses the section, and someone else can take it. Release it?',
+    assigneeName: 'Reader’s full name',
+    assigneeHint:
+      'For someone without the app. Only you see the name, and it does not count against your three.',
+    confirmAssign: 'Assign',
+  },
+  menu: {
+    holders: 'Readers',
+    edit: 'Edit reading',
+    repeat: 'Start again',
+    report: 'Report reading',
+    close: 'Close reading',
+    closeTitle: 'Close this reading?',
+    closeMessage: 'Its sections can then no longer be taken or finished. This cannot be undone.',
+    remove: 'Remove reading',
+    removeTitle: 'Remove this reading?',
+    removeMessage:
+      'The reading and all its sections are deleted for everyone. This cannot be undone.',
+    removed: 'The reading was removed.',
+  },
+  holders: {
+    emptyTitle: 'Nobody has taken a section yet',
+    emptyMessage: 'The readers’ names appear here, to you only.',
+    assigned: 'assigned by you',
+    erasedName: 'Name erased',
+  },
+  form: {
+    title: 'Title',
+    titlePlaceholder: 'For example: Weekly reading',
+    intention: 'Intention',
+    intentionPlaceholder: 'To whom or to what is the reading dedicated?',
+    dueDate: 'Due date',
+    dueDateHint: 'It ends at midnight in Türkiye.',
+    visibilityNotice:
+      'All signed-in users see the intention, and can tell that the reading’s creator is a foundation member.',
+    create: 'Start the reading',
+  },
+  report: {
+    explanation: 'Your report goes only to the foundation’s staff; the organiser does not see it.',
+    reason: 'Reason for your report',
+    send: 'Send',
+    sent: 'Your report was sent to the foundation’s staff.',
+  },
+  invitation: {
+    dueDate: 'Due: {{date}}',
+    freeSections: 'Free sections: {{numbers}}',
+    noFreeSections: 'All sections are taken.',
+  },
+};
 
-export const readingsErrors: typeof tr.readingsErrors = {};
+export const readingsErrors: typeof tr.readingsErrors = {
+  sectionAlreadyTaken: 'Already taken.',
+  sectionLimitReached:
+    'You can hold at most 3 sections of a reading at a time. Finish or release one first.',
+  sectionChanged: 'This section has just changed, so nothing was done.',
+  readingEnded: 'This reading has ended and can no longer be changed.',
+  readingNotOverdue: 'Someone else’s section can be released only after the due date.',
+  invalidReadingTitle: 'The title must have 3–80 characters.',
+  invalidIntention: 'Write an intention of at most 300 characters.',
+  dueDateInPast: 'The due date cannot be in the past.',
+  invalidAssigneeName: 'Write a name of 2–60 characters.',
+};
