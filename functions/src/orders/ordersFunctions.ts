@@ -1,6 +1,18 @@
-// Owner: orders
+import {
+  changeOrderStatusContract,
+  placeOrderContract,
+  sendWithdrawalNoticeContract,
+} from '../../../src/features/orders/orderCallables';
+import { createCallable } from '../common/createCallable';
 import type { FunctionDependencies } from '../dependencies';
+import { changeOrderStatus } from './changeOrderStatus';
+import { placeOrder } from './placeOrder';
+import { sendWithdrawalNotice } from './sendWithdrawalNotice';
 
 export function createOrdersFunctions(_dependencies: FunctionDependencies): object {
-  return {};
+  return {
+    placeOrder: createCallable(placeOrderContract, placeOrder),
+    changeOrderStatus: createCallable(changeOrderStatusContract, changeOrderStatus),
+    sendWithdrawalNotice: createCallable(sendWithdrawalNoticeContract, sendWithdrawalNotice),
+  };
 }

@@ -1,7 +1,202 @@
-export const orders = {};
+import { orderContract } from './orderContract';
+
+export const orders = {
+  title: 'Sipariş {{number}}',
+  quantityWithDelivery: '{{quantity}} adet · kargo dâhil',
+  buyerErased: 'Alıcının bilgileri, hesabı silindiği için kaldırıldı.',
+  contract: orderContract,
+  statuses: {
+    received: 'Alındı',
+    confirmed: 'Onaylandı',
+    shipped: 'Kargoda',
+    delivered: 'Teslim edildi',
+    cancelled: 'İptal edildi',
+  },
+  timeline: {
+    received: 'Sipariş alındı',
+    confirmed: 'Onaylandı',
+    shipped: 'Kargoya verildi',
+    delivered: 'Teslim edildi',
+    cancelled: 'İptal edildi',
+    trackingCode: 'Takip no {{trackingCode}}',
+    pendingStep: '{{step}}: henüz değil',
+  },
+  store: {
+    inStock: 'Stokta',
+    lowStock: 'Son {{stock}} adet',
+    soldOut: 'Tükendi',
+    priceNote: 'Fiyatlara KDV ve Türkiye içi kargo dâhildir.',
+    emptyTitle: 'Satışta kitap yok',
+    emptyMessage: 'Vakfın yayınları satışa çıktığında burada görünür.',
+    bookTitle: 'Kitap',
+    priceIncludes: 'KDV ve kargo dâhil',
+    about: 'Kitap hakkında',
+    order: 'Sipariş ver',
+    notFoundTitle: 'Kitap bulunamadı',
+  },
+  terms: {
+    title: 'Teslimat ve ödeme',
+    delivery: 'Yalnızca Türkiye içine, en geç 30 günde teslim edilir.',
+    payment: 'Ödemeyi siparişten sonra, uygulama dışında yaparsınız.',
+    withdrawal: 'Teslimden itibaren 14 gün içinde cayabilirsiniz.',
+  },
+  seller: {
+    title: 'Satıcı',
+    contact: 'Satıcıya ulaşın',
+    registrationNumber: 'MERSİS / vergi no: {{registrationNumber}}',
+    call: 'Telefon edin',
+    write: 'E-posta yazın',
+    missing: 'Vakıf iletişim bilgilerini henüz girmedi.',
+  },
+  form: {
+    title: 'Sipariş bilgileri',
+    quantity: 'Adet',
+    decreaseQuantity: 'Adedi azalt',
+    increaseQuantity: 'Adedi artır',
+    fullName: 'Ad soyad',
+    phone: 'Telefon',
+    phoneHint: 'Örnek: 0532 123 45 67',
+    address: 'Teslimat adresi',
+    addressHint: 'Mahalle, sokak, bina ve daire numarası, ilçe',
+    city: 'İl',
+    continue: 'Sözleşmeye geç',
+  },
+  review: {
+    title: 'Sözleşme ve onay',
+    introduction: 'Bilgilerinizi ve koşulları okuyun; siparişi sayfanın sonunda onaylayacaksınız.',
+    priceChanged: 'Kitabın fiyatı {{oldPrice}} iken {{newPrice}} oldu. Toplam tutar güncellendi.',
+    offerChanged: 'Sözleşmedeki bilgiler değişti. Lütfen okuyup yeniden onaylayın.',
+    submit: 'Ödeme yükümlülüğüyle sipariş ver',
+  },
+  confirmation: {
+    title: 'Siparişiniz alındı',
+    number: 'Sipariş numaranız',
+    mailNotice: 'Sözleşmenizin bir kopyası {{email}} adresine gönderiliyor.',
+    viewOrder: 'Siparişi görüntüle',
+  },
+  payment: {
+    title: 'Nasıl ödeyeceksiniz?',
+    amount: 'Ödenecek tutar',
+    reference: 'Sipariş no',
+    nextStep: 'Vakıf siparişinizi onayladığında size bildireceğiz.',
+    seeContract: 'Ödeme bilgileri sözleşmenizde yazılıdır.',
+    details: 'Ödeme bilgileri',
+  },
+  list: {
+    title: 'Siparişlerim',
+    emptyTitle: 'Henüz siparişiniz yok',
+    emptyMessage: 'Kitaplıktaki mağazadan verdiğiniz siparişler burada görünür.',
+    openLibrary: 'Kitaplığa git',
+    signInTitle: 'Siparişleriniz için giriş yapın',
+    signInMessage: 'Sipariş vermek ve siparişlerinizi izlemek için hesabınıza girin.',
+  },
+  detail: {
+    title: 'Sipariş',
+    notFoundTitle: 'Sipariş bulunamadı',
+    recipient: 'Teslimat adresi',
+    contract: 'Sözleşme ve ön bilgilendirme',
+    acceptedAt: 'Sipariş {{number}} · {{time}} tarihinde onaylandı',
+    refund: 'Ödeme yaptıysanız tutar 14 gün içinde geri ödenir.',
+  },
+  withdrawal: {
+    title: 'Cayma bildirimi',
+    explanation:
+      'Bu siparişten caydığınızı satıcıya bildirirsiniz; gerekçe göstermeniz gerekmez. Ödediğiniz tutar 14 gün içinde geri ödenir.',
+    deadline: 'Son gün {{date}}',
+    note: 'Notunuz',
+    send: 'Cayma bildirimini gönder',
+    received: 'Cayma bildiriminiz alındı',
+    nextSteps:
+      'Ödediğiniz tutar 14 gün içinde geri ödenir. Kitap elinize ulaştıysa sözleşmedeki taşıyıcıyla ücretsiz geri gönderebilirsiniz.',
+    badge: 'Cayma bildirildi',
+  },
+  staff: {
+    title: 'Siparişler',
+    search: 'Sipariş numarası ara',
+    withdrawals: 'Cayma bildirimleri',
+    emptyTitle: 'Bu listede sipariş yok',
+    emptyMessage: 'Başka bir durum seçin ya da sipariş numarasıyla arayın.',
+    forbiddenTitle: 'Yalnızca görevliler içindir',
+    buyerDeleted: 'Alıcı hesabını sildi. Teslimat bilgileri sipariş sona erince kaldırılır.',
+    withdrawalReceived: 'Alıcı cayma bildirdi',
+    refundDue: 'Ödeme alındıysa en geç {{date}} tarihinde geri ödenmelidir.',
+    trackingCode: 'Kargo takip numarası',
+    statusChanged: 'Sipariş durumu güncellendi',
+    actions: {
+      confirmed: {
+        label: 'Siparişi onayla',
+        question: 'Sipariş onaylansın mı?',
+        message: 'Alıcıya bildirim gider. Ödemeyi uygulama dışında kontrol etmeyi unutmayın.',
+        confirm: 'Evet, onayla',
+      },
+      shipped: {
+        label: 'Kargoya ver',
+        question: 'Kargoya verildi mi?',
+        message: 'Alıcıya bildirim gider. Kargoya verilen sipariş iptal edilemez.',
+        confirm: 'Evet, kargoya verildi',
+      },
+      delivered: {
+        label: 'Teslim edildi olarak işaretle',
+        question: 'Sipariş teslim edildi mi?',
+        message: 'Alıcıya bildirim gider ve 14 günlük cayma süresi başlar.',
+        confirm: 'Evet, teslim edildi',
+      },
+      cancelled: {
+        label: 'Siparişi iptal et',
+        question: 'Sipariş iptal edilsin mi?',
+        message:
+          'Kitaplar stoğa döner ve alıcıya bildirim gider. Ödeme alındıysa 14 gün içinde geri ödeyin. Bu işlem geri alınamaz.',
+        confirm: 'Evet, iptal et',
+      },
+    },
+  },
+  mail: {
+    orderLine: '{{quantity}} adet “{{bookTitle}}”, toplam {{total}}',
+    contract: {
+      subject: 'Siparişiniz alındı: {{number}}',
+      opening:
+        '{{number}} numaralı siparişiniz {{time}} tarihinde alındı. Ödeme bilgileri ve onayladığınız metin aşağıdadır; lütfen bu e-postayı saklayın.',
+    },
+    orderNotice: {
+      subject: 'Yeni sipariş: {{number}}',
+      opening: '{{number}} numaralı sipariş {{time}} tarihinde verildi.',
+    },
+    withdrawalReceipt: {
+      subject: 'Cayma bildiriminiz alındı: {{number}}',
+      opening: '{{number}} numaralı sipariş için cayma bildiriminiz {{time}} tarihinde alındı.',
+    },
+    withdrawalNotice: {
+      subject: 'Cayma bildirimi: {{number}}',
+      opening:
+        '{{number}} numaralı siparişin alıcısı {{time}} tarihinde cayma bildirdi. Ödeme alındıysa 14 gün içinde geri ödenmelidir.',
+    },
+    openStaffArea:
+      'Ayrıntıları uygulamada, görevli alanındaki Siparişler bölümünde görebilirsiniz.',
+  },
+};
 
 export const ordersErrors = {
   invalidPrice: 'Fiyatı 19,90 biçiminde yazın.',
   ambiguousPrice: 'Bu fiyat iki türlü okunabilir. Kuruşuyla yazın: 1234,00 ya da 1,23 gibi.',
   priceOutOfRange: 'Fiyat sıfırdan büyük, en çok ₺100.000 olmalı.',
+  invalidRecipientName: 'Alıcının adını ve soyadını yazın (3–80 karakter).',
+  invalidDeliveryAddress: 'Açık adresi yazın (10–300 karakter).',
+  invalidDeliveryCity: 'İlin adını yazın (2–60 karakter).',
+  invalidTrackingCode: 'Kargo takip numarasını yazın (4–60 karakter).',
+  withdrawalNoteTooLong: 'Notunuz en çok 500 karakter olabilir.',
+  orderingUnavailable: 'Satıcı bilgileri henüz tamamlanmadığı için şu anda sipariş alınamıyor.',
+  bookNotForSale: 'Bu kitap artık satışta değil.',
+  bookSoldOut: 'Bu kitap tükendi.',
+  insufficientStock: 'Stokta yalnızca {{stock}} adet kaldı. Lütfen adedi azaltın.',
+  priceChanged: 'Kitabın fiyatı {{price}} oldu; siparişiniz alınmadı. Yeni tutarı onaylayın.',
+  offerChanged: 'Sözleşmedeki bilgiler değişti; siparişiniz alınmadı. Okuyup yeniden onaylayın.',
+  contractOutdated: 'Sözleşme metni yenilendi. Sipariş vermek için uygulamayı güncelleyin.',
+  orderNeedsVerifiedEmail:
+    'Sözleşmenizi gönderebilmemiz için önce e-posta adresinizi doğrulayın. Yazdıklarınız burada kalır.',
+  tooManyUnconfirmedOrders:
+    'Onay bekleyen {{limit}} siparişiniz var. Biri onaylandığında yeni sipariş verebilirsiniz.',
+  illegalOrderTransition: 'Siparişin şimdiki durumunda bu adım uygulanamaz.',
+  orderCancelled: 'Bu sipariş iptal edilmiş.',
+  withdrawalPeriodEnded: '14 günlük cayma süresi doldu. Bir sorun varsa satıcıya ulaşın.',
+  contactAppUnavailable: 'Bu cihazda uygun bir uygulama açılamadı.',
 };

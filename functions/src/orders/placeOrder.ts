@@ -1,0 +1,110 @@
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { CurrentUser } from '../../../src/features/account/userProfile';
+import { AppError } from '../../../src/features/common/appError';
+import { FOUNDATION_SETTINGS_PATH } from '../../../src/features/foundation/foundationSettings';
+import { bookSchema } from '../../../src/features/library/book';
+import { createOffer } from '../../../src/features/orders/offer';
+import type { PlaceOrderInput } from '../../../src/features/orders/orderCallables';
+import { firestore, parseDocument } from '../common/database';
+import { queueMail } from '../mail/queueMail';
+import { assertAvailable, assertOfferUnchanged } from './assertOrderable';
+import { buildOrderDocument, ORDER_COUNTER_PATH } from './orderDocument';
+import { buildContractMail, buildOrderNoticeMail } from './orderMails';
+import { parseSellerSettings } from './parseSellerSettings';
+
+const MAX_UNCONFIRMED_ORDER_COUNT = 3;
+
+type OrderSnapshots = Record<
+  'order' | 'book' | 'settings' | 'counter' | 'profile',
+  DocumentSnapshot
+>;
+
+async function readSnapshots(
+  transaction: Transaction,
+  { orderId, bookId }: PlaceOrderInput,
+  buyerId: string,
+): Promise<OrderSnapshots> {
+  const [order, book, settings, counter, profile] = await transaction.getAll(
+    firestore.doc(`orders/${orderId}`),
+    firestore.doc(`books/${bookId}`),
+    firestore.doc(FOUNDATION_SETTINGS_PATH),
+    firestore.doc(ORDER_COUNTER_PATH),
+    firestore.doc(`users/${buyerId}`),
+  );
+  return { order, book, settings, counter, profile } as OrderSnapshots;
+}
+
+async function assertBelowOrderLimit(transaction: Transaction, buyerId: string): Promise<void> {
+  const limit = MAX_UNCONFIRMED_ORDER_COUNT;
+  const unconfirmedOrders = await transaction.get(
+    firestore
+      .collection('orders')
+      .where('userId', '==', buyerId)
+      .where('status', '==', 'received')
+      .select()
+      .limit(limit),
+  );
+  if (unconfirmedOrders.size >= limit) {
+    const message = `user ${buyerId} already has ${limit} unconfirmed orders`;
+    throw new AppError('tooManyUnconfirmedOrders', message, { limit });
+  }
+}
+
+/** Returns the order's number. Repeating a request returns the number of the first. */
+async function createOrder(
+  transaction: Transaction,
+  input: PlaceOrderInput,
+  buyer: CurrentUser,
+): Promise<string> {
+  const { orderId, bookId, details, language } = input;
+  const snapshots = await readSnapshots(transaction, input, buyer.id);
+  // Checked again here, or an order could be written after the account's erasure has passed.
+  if (snapshots.profile.get('status') === 'deleted') {
+    throw new AppError('signInRequired', `user ${buyer.id} is deleted`);
+  }
+  if (snapshots.order.exists) {
+    if (snapshots.order.get('userId') !== buyer.id) {
+      throw new AppError('permissionDenied', `order ${orderId} belongs to another user`);
+    }
+    return snapshots.order.get('number');
+  }
+
+  const book = parseDocument(snapshots.book, bookSchema);
+  if (book.kind !== 'paid') {
+    throw new AppError('bookNotForSale', `book ${bookId} must be paid, is ${book.kind}`);
+  }
+  const settings = parseSellerSettings(snapshots.settings);
+  const offer = createOffer(book, settings);
+  assertAvailable(book, settings, details.quantity);
+  assertOfferUnchanged(offer, input);
+  await assertBelowOrderLimit(transaction, buyer.id);
+
+  const sequence = (snapshots.counter.get('lastSequence') ?? 0) + 1;
+  const placedAt = Date.now();
+  const order = buildOrderDocument({ buyer, book, offer, details, language, sequence, placedAt });
+  transaction.create(snapshots.order.ref, order);
+  transaction.update(snapshots.book.ref, { stock: book.stock - details.quantity });
+  transaction.set(snapshots.counter.ref, { lastSequence: sequence });
+  queueMail(transaction, `orderContract-${orderId}`, {
+    to: buyer.email,
+    ...buildContractMail(order, placedAt),
+  });
+  queueMail(transaction, `orderNotice-${orderId}`, {
+    to: settings.email,
+    ...buildOrderNoticeMail(order, placedAt),
+  });
+  return order.number;
+}
+
+export async function placeOrder(
+  input: PlaceOrderInput,
+  buyer: CurrentUser,
+): Promise<{ orderNumber: string }> {
+  if (!buyer.isEmailVerified) {
+    throw new AppError('orderNeedsVerifiedEmail', `user ${buyer.id} has an unverified address`);
+  }
+  const orderNumber = await firestore.runTransaction((transaction) =>
+    createOrder(transaction, input, buyer),
+  );
+  return { orderNumber };
+}

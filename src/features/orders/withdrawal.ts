@@ -1,0 +1,28 @@
+import { addDays } from '../common/dates';
+import type { Order } from './order';
+import { getSellerDate } from './sellerDate';
+
+const WITHDRAWAL_DAY_COUNT = 14;
+
+type WithdrawalFacts = Pick<Order, 'status' | 'statusTimes'>;
+
+/** The last `YYYY-MM-DD` date for a notice, or null until the order is delivered. */
+export function getWithdrawalDeadline({ statusTimes }: WithdrawalFacts): string | null {
+  return statusTimes.delivered === undefined
+    ? null
+    : addDays(getSellerDate(statusTimes.delivered), WITHDRAWAL_DAY_COUNT);
+}
+
+export type WithdrawalBlocker = 'orderCancelled' | 'withdrawalPeriodEnded';
+
+/** The error code that says why no notice can be sent at `now`, or null if one can. */
+export function findWithdrawalBlocker(
+  order: WithdrawalFacts,
+  now: number,
+): WithdrawalBlocker | null {
+  if (order.status === 'cancelled') {
+    return 'orderCancelled';
+  }
+  const deadline = getWithdrawalDeadline(order);
+  return deadline !== null && getSellerDate(now) > deadline ? 'withdrawalPeriodEnded' : null;
+}
