@@ -262,5 +262,11 @@ service cloud.firestore {
         && changesOnly(['isRead'])
         && request.resource.data.isRead == true;
     }
+
+    match /orders/{orderId} {
+      // A buyer follows a new order's id before the server has written it.
+      allow get: if isSignedIn() && resource == null;
+      allow read: if isOwner(resource.data.userId) || isStaff();
+    }
   }
 }
