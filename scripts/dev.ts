@@ -39,7 +39,7 @@ function startMetro(): Promise<ServerProcess> {
     name: 'metro',
     command: 'react-native',
     args: ['start', `--port=${PORTS.metro}`, '--no-interactive'],
-    readyPattern: /Dev server ready/,
+    readyPattern: /Welcome to Metro/,
   });
 }
 
