@@ -1,4 +1,5 @@
 import type * as tr from '../tr/account';
+import { privacy } from './privacy';
 
 export const account: typeof tr.account = {
   fields: {
@@ -10,6 +11,7 @@ export const account: typeof tr.account = {
     phone: 'Phone',
     phoneHint: 'Filled in for you when you order a book.',
   },
+  privacy,
   roles: { member: 'Foundation member', staff: 'Staff' },
   signIn: {
     title: 'Sign in',

@@ -1,3 +1,5 @@
+import { privacy } from './privacy';
+
 export const account = {
   fields: {
     displayName: 'Ad soyad',
@@ -9,6 +11,7 @@ export const account = {
     phone: 'Telefon',
     phoneHint: 'Sipariş formuna kendiliğinden yazılır.',
   },
+  privacy,
   roles: { member: 'Vakıf üyesi', staff: 'Görevli' },
   signIn: {
     title: 'Giriş',
