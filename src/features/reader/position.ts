@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import type { BookLocation, BookManifest, ContentsEntry } from './bookFile';
 
-export const MAX_EXCERPT_LENGTH = 120;
-
 const fractionSchema = z.number().min(0).max(1);
 
 /** A character of a book, as progress and bookmarks store it. */

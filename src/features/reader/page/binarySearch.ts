@@ -1,0 +1,14 @@
+/** The lowest index below `length` that matches, or `length`. Every later index must match too. */
+export function findFirstIndex(length: number, isMatch: (index: number) => boolean): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isMatch(middle)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
