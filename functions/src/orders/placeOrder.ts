@@ -85,14 +85,10 @@ async function createOrder(
   transaction.create(snapshots.order.ref, order);
   transaction.update(snapshots.book.ref, { stock: book.stock - details.quantity });
   transaction.set(snapshots.counter.ref, { lastSequence: sequence });
-  queueMail(transaction, `orderContract-${orderId}`, {
-    to: buyer.email,
-    ...buildContractMail(order, placedAt),
-  });
-  queueMail(transaction, `orderNotice-${orderId}`, {
-    to: settings.email,
-    ...buildOrderNoticeMail(order, placedAt),
-  });
+  const buyerMail = { to: buyer.email, ...buildContractMail(order, placedAt) };
+  queueMail(transaction, `orderContract-${orderId}`, buyerMail, buyer.id);
+  const foundationMail = { to: settings.email, ...buildOrderNoticeMail(order, placedAt) };
+  queueMail(transaction, `orderNotice-${orderId}`, foundationMail, buyer.id);
   return order.number;
 }
 

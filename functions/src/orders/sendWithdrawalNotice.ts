@@ -33,16 +33,15 @@ export async function sendWithdrawalNotice(
     }
 
     transaction.update(reference, { withdrawal: { sentAt, note }, updatedAt: sentAt });
-    queueMail(transaction, `withdrawalReceipt-${orderId}`, {
-      to: buyer.email,
-      ...buildWithdrawalReceiptMail(order, sentAt.toMillis()),
-    });
+    const buyerMail = { to: buyer.email, ...buildWithdrawalReceiptMail(order, sentAt.toMillis()) };
+    queueMail(transaction, `withdrawalReceipt-${orderId}`, buyerMail, buyer.id);
     // Staff may have cleared the address since the order; they still see the notice in the app.
     if (settings.email !== '') {
-      queueMail(transaction, `withdrawalNotice-${orderId}`, {
+      const foundationMail = {
         to: settings.email,
         ...buildWithdrawalNoticeMail(order, sentAt.toMillis()),
-      });
+      };
+      queueMail(transaction, `withdrawalNotice-${orderId}`, foundationMail, buyer.id);
     }
   });
   return null;

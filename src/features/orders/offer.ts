@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   foundationSettingsSchema,
+  isFoundationComplete,
   type FoundationSettings,
 } from '../foundation/foundationSettings';
 import type { PaidBook } from '../library/book';
@@ -16,15 +17,7 @@ export const offerSchema = z.strictObject({
   bookTitle: z.string(),
   bookAuthor: z.string(),
   priceTry: z.number(),
-  seller: foundationSettingsSchema.pick({
-    name: true,
-    registrationNumber: true,
-    address: true,
-    phone: true,
-    email: true,
-    returnCarrier: true,
-    paymentInstructions: true,
-  }),
+  seller: foundationSettingsSchema,
 });
 
 export type Offer = z.infer<typeof offerSchema>;
@@ -42,13 +35,6 @@ export function createOffer(book: PaidBook, settings: FoundationSettings): Offer
 /** Both offers come from `offerSchema`, which fixes the order of their keys. */
 export function isSameOffer(first: Offer, second: Offer): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
-}
-
-/** The contract needs every one of the seller's details. */
-export function isSellerComplete(settings: FoundationSettings): boolean {
-  return Object.values(offerSchema.shape.seller.parse(settings)).every(
-    (detail) => detail.trim() !== '',
-  );
 }
 
 export type StockState = 'inStock' | 'lowStock' | 'soldOut';
@@ -70,7 +56,7 @@ export function findOrderBlocker(
   if (!book.active) {
     return 'bookNotForSale';
   }
-  if (!isSellerComplete(settings)) {
+  if (!isFoundationComplete(settings)) {
     return 'orderingUnavailable';
   }
   return getStockState(book.stock) === 'soldOut' ? 'bookSoldOut' : null;
