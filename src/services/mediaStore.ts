@@ -5,7 +5,7 @@ export interface MediaStore {
   getUrl(fileKey: string): Promise<string>;
   /**
    * Saves the file at `localPath` in the `FileStore`. Rejects with `mediaNotFound` for an unknown
-   * key, and with `unreachable` for any other failure, a stalled transfer included.
+   * key, and with `downloadInterrupted` if the transfer breaks, stalls or is cancelled.
    */
   download(fileKey: string, localPath: string, options: DownloadOptions): Promise<void>;
 }

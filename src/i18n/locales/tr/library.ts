@@ -39,6 +39,7 @@ export const library = {
 export const libraryErrors = {
   invalidMediaKey: 'Dosyanın yolunu yazın; örneğin books/kitap.json. Tam adres yazmayın.',
   mediaNotFound: 'Dosya sunucuda bulunamadı. Daha sonra yeniden deneyin.',
+  downloadInterrupted: 'İndirme tamamlanamadı. Bağlantınızı kontrol edip yeniden deneyin.',
   bookFileInvalid: 'Kitap dosyası eksik ya da bozuk indi. Lütfen yeniden deneyin.',
   bookFileTooLarge: 'Kitap dosyası indirilemeyecek kadar büyük. Lütfen vakfa bildirin.',
   bookFormatTooNew: 'Bu kitabı indirmek için uygulamayı güncellemeniz gerekiyor.',

@@ -1,0 +1,56 @@
+import { posix } from 'node:path';
+import { unescape } from 'node:querystring';
+import { unzipSync } from 'fflate';
+import { ConversionError } from './conversionError';
+
+const MAX_UNPACKED_BYTES = 100_000_000;
+
+/** The files of an EPUB, by their paths from its root. */
+export type Archive = Map<string, Uint8Array>;
+
+export function openArchive(epub: Uint8Array): Archive {
+  let unpackedBytes = 0;
+  try {
+    const files = unzipSync(epub, {
+      // Called before each file is inflated, so an oversized archive is never unpacked.
+      filter: ({ originalSize }) => {
+        unpackedBytes += originalSize;
+        if (unpackedBytes > MAX_UNPACKED_BYTES) {
+          throw new ConversionError(`the book is over ${MAX_UNPACKED_BYTES / 1e6} MB unpacked`);
+        }
+        return true;
+      },
+    });
+    return new Map(Object.entries(files).map(([path, bytes]) => [path.normalize(), bytes]));
+  } catch (error) {
+    throw error instanceof ConversionError
+      ? error
+      : new ConversionError(`the file is damaged or is not an EPUB (${String(error)})`);
+  }
+}
+
+export function readText(archive: Archive, path: string): string {
+  const bytes = archive.get(path);
+  if (!bytes) {
+    throw new ConversionError(`the book is damaged: ${path} is missing`);
+  }
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ConversionError(`the book is damaged: ${path} is not UTF-8 text`);
+  }
+}
+
+export function isRemote(href: string): boolean {
+  return /^\s*([a-z][a-z\d+.-]*:|\/\/)/i.test(href);
+}
+
+/** Resolves `href`, as written in the file at `basePath`, to `path` or `path#id`. */
+export function resolveHref(basePath: string, href: string): string {
+  const [path = '', id] = href
+    .trim()
+    .split('#')
+    .map((part) => unescape(part).normalize());
+  const resolvedPath = path ? posix.resolve('/', posix.dirname(basePath), path).slice(1) : basePath;
+  return id ? `${resolvedPath}#${id}` : resolvedPath;
+}
