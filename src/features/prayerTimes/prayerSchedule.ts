@@ -24,6 +24,11 @@ export function findNextPrayer(days: PrayerDay[], now: number): PrayerTime | und
   return listPrayerTimes(unfinishedDays.slice(0, 1)).find((time) => time.instant > now);
 }
 
+/** The time in effect before `nextPrayer`. Without a next time, the last saved night has begun. */
+export function getCurrentPrayerName(nextPrayer: PrayerTime | undefined): PrayerName {
+  return PRAYER_NAMES[PRAYER_NAMES.indexOf(nextPrayer?.name ?? 'imsak') - 1] ?? 'night';
+}
+
 /** Formats as `HH:mm:ss`, and never below zero. */
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.ceil(remainingMs / 1000));
