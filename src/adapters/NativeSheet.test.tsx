@@ -1,0 +1,55 @@
+import { render, screen } from '@testing-library/react-native';
+import { NativeSheet } from './NativeSheet';
+
+const mockSheet = { present: jest.fn(), dismiss: jest.fn() };
+
+jest.mock('@lodev09/react-native-true-sheet', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  return {
+    TrueSheet: function TrueSheet({ ref, onDidDismiss }) {
+      useImperativeHandle(ref, () => mockSheet);
+      return <View testID="sheet" onDidDismiss={onDidDismiss} />;
+    },
+  };
+});
+
+const onClose = jest.fn();
+const createSheet = (isOpen) => <NativeSheet isOpen={isOpen} onClose={onClose} />;
+const emitDismissEvent = () => screen.getByTestId('sheet').props.onDidDismiss();
+
+beforeEach(() => jest.clearAllMocks());
+
+it('presents the sheet when it opens', () => {
+  render(createSheet(false));
+
+  screen.rerender(createSheet(true));
+
+  expect(mockSheet.present).toHaveBeenCalledTimes(1);
+});
+
+it('reports a dismissal by the user', () => {
+  render(createSheet(true));
+
+  emitDismissEvent();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('does not dismiss a sheet that the user has dismissed', () => {
+  render(createSheet(true));
+  emitDismissEvent();
+
+  screen.rerender(createSheet(false));
+
+  expect(mockSheet.dismiss).not.toHaveBeenCalled();
+});
+
+it('does not report a dismissal that the caller asked for', () => {
+  render(createSheet(true));
+  screen.rerender(createSheet(false));
+
+  emitDismissEvent();
+
+  expect(onClose).not.toHaveBeenCalled();
+});

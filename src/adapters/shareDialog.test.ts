@@ -1,0 +1,27 @@
+import Share from 'react-native-share';
+import { shareDialog } from './shareDialog';
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+/** What the library does when the user dismisses the dialog. */
+async function dismissDialog({ failOnCancel = true }) {
+  if (failOnCancel) {
+    throw new Error('User did not share');
+  }
+  return { dismissedAction: true, success: false };
+}
+
+it.each(['shareText', 'sharePngImage'])(
+  '%s resolves when the dialog is dismissed',
+  async (method) => {
+    Share.open.mockImplementation(dismissDialog);
+
+    await expect(shareDialog[method]('content')).resolves.toBeUndefined();
+  },
+);
+
+it('rejects when the dialog cannot open', async () => {
+  Share.open.mockRejectedValue(new Error('not_available'));
+
+  await expect(shareDialog.shareText('content')).rejects.toThrow('not_available');
+});

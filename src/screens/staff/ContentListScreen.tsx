@@ -1,0 +1,104 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import type { IconGlyph } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { NoResultsState } from '../../components/NoResultsState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useContentList } from '../../hooks/staff/useContentList';
+import type { CONTENT_COLLECTIONS, ContentCollection } from '../../services/firebase/staffContent';
+
+interface ContentListScreenProps<Item> {
+  content: ContentCollection<Item> & { name: keyof typeof CONTENT_COLLECTIONS };
+  icon: IconGlyph;
+  /** A row's texts, which are also what the search matches. */
+  describeItem: (item: Item) => { title: string; details: (string | null)[] };
+  onAdd: () => void;
+  onEdit: (item: Item) => void;
+  /** Drawn above the rows. */
+  children?: ReactNode;
+}
+
+/** The searchable, paged list that every kind of staff content shares. */
+export function ContentListScreen<Item extends { id: string; active: boolean }>({
+  content,
+  icon,
+  describeItem,
+  onAdd,
+  onEdit,
+  children,
+}: ContentListScreenProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const items = useContentList(content, searchText, (item) => {
+    const { title, details } = describeItem(item);
+    return [title, ...details].join(' ');
+  });
+  const addLabel = t(`staff.${content.name}.add`);
+
+  function renderItem(item: Item): ReactElement {
+    const { title, details } = describeItem(item);
+    return (
+      <Card onPress={() => onEdit(item)}>
+        <Column gap="xs">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        {!item.active && (
+          <Row>
+            <Badge tone="neutral" label={t('staff.retired')} />
+          </Row>
+        )}
+      </Card>
+    );
+  }
+
+  const header = (
+    <>
+      <ScreenHeader title={t(`staff.${content.name}.title`)}>
+        <IconButton
+          icon={Plus}
+          label={addLabel}
+          color="textOnBrand"
+          background="brand"
+          onPress={onAdd}
+        />
+      </ScreenHeader>
+      <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+    </>
+  );
+  const emptyState = searchText ? (
+    <NoResultsState onClear={() => setSearchText('')} />
+  ) : (
+    <EmptyState
+      icon={icon}
+      title={t(`staff.${content.name}.empty`)}
+      message={t('staff.emptyMessage')}
+      action={{ label: addLabel, onPress: onAdd }}
+    />
+  );
+
+  return (
+    <Screen header={header} hasList>
+      <List
+        query={items}
+        header={searchText ? null : children}
+        renderItem={renderItem}
+        emptyState={emptyState}
+        scrollResetKey={searchText}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import type { Book } from '../../features/library/book';
+import { formatPrice } from '../../features/orders/money';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { ScreenProps } from '../../navigation/routes';
+import { CONTENT_COLLECTIONS } from '../../services/firebase/staffContent';
+import { ContentListScreen } from './ContentListScreen';
+
+export function StaffBooksScreen({ navigation }: ScreenProps<'StaffBooks'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isKindSheetOpen, setIsKindSheetOpen] = useState(false);
+
+  function listDetails(book: Book): string[] {
+    return book.kind === 'paid'
+      ? [
+          book.author,
+          formatPrice(book.priceTry, language),
+          t('staff.books.stockCount', { stock: book.stock }),
+        ]
+      : [book.author, t('staff.books.freeVersion', { version: book.version })];
+  }
+
+  function editBook(book: Book): void {
+    if (book.kind === 'paid') {
+      navigation.navigate('PaidBookForm', { book });
+    } else {
+      navigation.navigate('FreeBookForm', { book });
+    }
+  }
+
+  function addBook(routeName: 'PaidBookForm' | 'FreeBookForm'): void {
+    setIsKindSheetOpen(false);
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <>
+      <ContentListScreen
+        content={CONTENT_COLLECTIONS.books}
+        icon={BookOpen}
+        describeItem={(book) => ({ title: book.title, details: listDetails(book) })}
+        onAdd={() => setIsKindSheetOpen(true)}
+        onEdit={editBook}
+      />
+      <Sheet
+        isOpen={isKindSheetOpen}
+        title={t('staff.books.add')}
+        onClose={() => setIsKindSheetOpen(false)}
+      >
+        <Card hasRows>
+          <ListRow
+            icon={ShoppingBag}
+            title={t('staff.books.paid')}
+            subtitle={t('staff.books.paidHint')}
+            onPress={() => addBook('PaidBookForm')}
+          />
+          <ListRow
+            icon={BookOpen}
+            title={t('staff.books.free')}
+            subtitle={t('staff.books.freeHint')}
+            onPress={() => addBook('FreeBookForm')}
+          />
+        </Card>
+      </Sheet>
+    </>
+  );
+}
