@@ -31,9 +31,13 @@ export function compareLocations(first: BookLocation, second: BookLocation): num
   return first.chapterIndex - second.chapterIndex || first.characterOffset - second.characterOffset;
 }
 
+/** The index of the character at `location` within the whole book. */
+export function getCharacterIndex(chapterLengths: number[], location: BookLocation): number {
+  return getSum(chapterLengths.slice(0, location.chapterIndex)) + location.characterOffset;
+}
+
 export function getFraction(chapterLengths: number[], location: BookLocation): number {
-  const precedingLength = getSum(chapterLengths.slice(0, location.chapterIndex));
-  return Math.min(1, (precedingLength + location.characterOffset) / getSum(chapterLengths));
+  return Math.min(1, getCharacterIndex(chapterLengths, location) / getSum(chapterLengths));
 }
 
 /** Rounds down, so that only a finished book shows 100. */

@@ -1,6 +1,60 @@
-// Owner: reader
 import type * as tr from '../tr/reader';
 
-export const reader: typeof tr.reader = {};
+export const reader: typeof tr.reader = {
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  showControls: '{{title}}. Open the reading menu',
+  pagesLeft_one: '{{count}} page left in chapter',
+  pagesLeft_other: '{{count}} pages left in chapter',
+  lastPage: 'Last page in chapter',
+  position: 'Position in the book',
+  returnTo: 'Back to {{percent}}%',
+  note: 'Note',
+  numberedNote: 'Note {{label}}',
+  continueReading: 'Continue where you left off',
+  percentRead: '{{percent}}% read',
+  contents: {
+    title: 'Contents',
+    emptyTitle: 'No table of contents',
+    emptyMessage: 'Use the slider or search to move through this book.',
+    current: 'You are here',
+  },
+  bookmarks: {
+    title: 'Bookmarks',
+    add: 'Add bookmark',
+    remove: 'Remove bookmark',
+    onPage: 'This page is bookmarked',
+    emptyTitle: 'No bookmarks yet',
+    emptyMessage: 'On a page that you want to return to, tap the bookmark at the top.',
+  },
+  search: {
+    title: 'Search this book',
+    field: 'Word or phrase',
+    hintTitle: 'What are you looking for?',
+    hintMessage: 'Type at least two letters. Capitals and accents make no difference.',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+    firstResults: 'First {{count}} results',
+  },
+  appearance: {
+    title: 'Appearance',
+    theme: 'Page colour',
+    themes: { light: 'Light', sepia: 'Sepia', dark: 'Dark' },
+    textSizes: { small: 'Small', medium: 'Medium', large: 'Large' },
+  },
+  offer: {
+    otherDevice: 'On another device, you left off at {{position}}',
+    guest: 'Before you signed in, you left off at {{position}}',
+    accept: 'Go there',
+    decline: 'Stay here',
+  },
+  end: {
+    title: 'You have finished the book',
+    close: 'Close the book',
+    restart: 'Read from the start',
+  },
+};
 
-export const readerErrors: typeof tr.readerErrors = {};
+export const readerErrors: typeof tr.readerErrors = {
+  tooManyBookmarks: 'A book can have up to {{max}} bookmarks. Remove one first.',
+};

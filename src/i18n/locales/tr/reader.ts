@@ -1,4 +1,58 @@
-// Owner: reader
-export const reader = {};
+export const reader = {
+  previousPage: 'Önceki sayfa',
+  nextPage: 'Sonraki sayfa',
+  showControls: '{{title}}. Okuma menüsünü aç',
+  pagesLeft_one: 'Bölümde {{count}} sayfa kaldı',
+  pagesLeft_other: 'Bölümde {{count}} sayfa kaldı',
+  lastPage: 'Bölümün son sayfası',
+  position: 'Kitaptaki yeriniz',
+  returnTo: 'Geri dön · %{{percent}}',
+  note: 'Dipnot',
+  numberedNote: 'Dipnot {{label}}',
+  continueReading: 'Kaldığınız yerden devam edin',
+  percentRead: '%{{percent}} okundu',
+  contents: {
+    title: 'İçindekiler',
+    emptyTitle: 'İçindekiler listesi yok',
+    emptyMessage: 'Bu kitapta kaydırma çubuğuyla ya da arayarak gezinebilirsiniz.',
+    current: 'Buradasınız',
+  },
+  bookmarks: {
+    title: 'Ayraçlar',
+    add: 'Ayraç koy',
+    remove: 'Ayracı kaldır',
+    onPage: 'Bu sayfada ayraç var',
+    emptyTitle: 'Henüz ayraç yok',
+    emptyMessage: 'Dönmek istediğiniz sayfada, üstteki ayraç simgesine dokunun.',
+  },
+  search: {
+    title: 'Kitapta ara',
+    field: 'Kelime ya da ifade',
+    hintTitle: 'Ne arıyorsunuz?',
+    hintMessage: 'En az iki harf yazın. Büyük-küçük harf ve şapka işareti fark etmez.',
+    resultCount_one: '{{count}} sonuç',
+    resultCount_other: '{{count}} sonuç',
+    firstResults: 'İlk {{count}} sonuç',
+  },
+  appearance: {
+    title: 'Görünüm',
+    theme: 'Sayfa rengi',
+    themes: { light: 'Açık', sepia: 'Sepya', dark: 'Koyu' },
+    textSizes: { small: 'Küçük', medium: 'Orta', large: 'Büyük' },
+  },
+  offer: {
+    otherDevice: 'Başka bir cihazda şurada kaldınız: {{position}}',
+    guest: 'Giriş yapmadan önce şurada kalmıştınız: {{position}}',
+    accept: 'Oraya git',
+    decline: 'Burada kal',
+  },
+  end: {
+    title: 'Kitabı bitirdiniz',
+    close: 'Kitabı kapat',
+    restart: 'Baştan oku',
+  },
+};
 
-export const readerErrors = {};
+export const readerErrors = {
+  tooManyBookmarks: 'Bir kitaba en çok {{max}} ayraç koyabilirsiniz. Önce birini kaldırın.',
+};

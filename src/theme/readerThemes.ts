@@ -1,0 +1,45 @@
+import { darkTheme, lightTheme, type Theme } from './colors';
+
+/** `colors.background` is the ground of the reader's sheets and panels, above the page. */
+export interface ReaderTheme extends Theme {
+  pageColor: string;
+  highlightColor: string;
+}
+
+export const readerThemes = {
+  light: {
+    isDark: false,
+    pageColor: '#FDFCF7',
+    highlightColor: '#F1DF9E',
+    colors: lightTheme.colors,
+  },
+  sepia: {
+    isDark: false,
+    pageColor: '#F3E9D2',
+    highlightColor: '#E3C876',
+    colors: {
+      ...lightTheme.colors,
+      background: '#FAF2DF',
+      cardBackground: '#F3E9D2',
+      controlBackground: '#E9DDBF',
+      progressTrack: '#DCCCA3',
+      brandTint: '#E0E3C9',
+      text: '#33261A',
+      secondaryText: '#5F503E',
+      outline: '#87775F',
+    },
+  },
+  dark: {
+    isDark: true,
+    pageColor: '#111714',
+    highlightColor: '#5A4D1E',
+    colors: {
+      ...darkTheme.colors,
+      background: '#17221D',
+      cardBackground: '#1C2923',
+      controlBackground: '#22322B',
+      progressTrack: '#33463D',
+      text: '#DDE3D8',
+    },
+  },
+} satisfies Record<string, ReaderTheme>;
