@@ -49,9 +49,7 @@ const FONT_FACES: FontFace[] = [
     descriptors: 'font-family:Literata;font-weight:600',
   },
   {
-    path: require.resolve(
-      '@expo-google-fonts/literata/400Regular_Italic/Literata_400Regular_Italic.ttf',
-    ),
+    path: require.resolve('@expo-google-fonts/literata/400Regular_Italic/Literata_400Regular_Italic.ttf'),
     ranges: LATIN_RANGES,
     descriptors: 'font-family:Literata;font-style:italic',
   },
@@ -70,7 +68,9 @@ async function createFontFaceRule({ path, ranges, descriptors }: FontFace): Prom
   const font = await subsetFont(await readFile(path), String.fromCodePoint(...codePoints), {
     targetFormat: 'woff2',
   });
-  const unicodeRange = ranges.map(([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`);
+  const unicodeRange = ranges.map(
+    ([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`,
+  );
   const source = `url(data:font/woff2;base64,${font.toString('base64')})`;
   return `@font-face{${descriptors};unicode-range:${unicodeRange.join()};src:${source}}`;
 }
@@ -118,7 +118,10 @@ async function buildReaderPage(): Promise<void> {
   ]);
   const html = createDocument(script, styles.join(''));
   await mkdir(dirname(OUTPUT_PATH), { recursive: true });
-  await writeFile(OUTPUT_PATH, `export const READER_PAGE_HTML: string = ${JSON.stringify(html)};\n`);
+  await writeFile(
+    OUTPUT_PATH,
+    `export const READER_PAGE_HTML: string = ${JSON.stringify(html)};\n`,
+  );
 }
 
 void buildReaderPage();
