@@ -1,4 +1,10 @@
-// Owner: notifications
+import { rescheduleNotifications } from '../hooks/notifications/rescheduleNotifications';
 import type { Services } from '../services/services';
 
-export function registerBackgroundHandlers(_services: Services, _hydration: Promise<void>): void {}
+/** On Android, each delivered notification extends the plan while the app is closed. */
+export function registerBackgroundHandlers(services: Services, hydration: Promise<void>): void {
+  services.localNotifications.registerBackgroundHandler(async () => {
+    await hydration;
+    await rescheduleNotifications(services);
+  });
+}

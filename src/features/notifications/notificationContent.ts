@@ -8,19 +8,24 @@ export interface NotificationContent {
   path: string;
 }
 
+export function getEventPath(event: NotificationEvent): string {
+  return event.type === 'reading' ? `/readings/${event.readingId}` : `/orders/${event.orderId}`;
+}
+
 export function describeEvent(event: NotificationEvent, t: TFunction): NotificationContent {
+  const path = getEventPath(event);
   switch (event.type) {
     case 'reading':
       return {
         title: t('notifications.readingCompleted.title'),
         body: t('notifications.readingCompleted.body', { title: event.readingTitle }),
-        path: `/readings/${event.readingId}`,
+        path,
       };
     case 'order':
       return {
         title: t(`notifications.orderStatus.${event.status}`),
         body: t('notifications.orderStatus.body', { orderNumber: event.orderNumber }),
-        path: `/orders/${event.orderId}`,
+        path,
       };
   }
 }

@@ -1,2 +1,53 @@
-// Owner: notifications
-export function useNotificationSync(): void {}
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { MINUTE_MS } from '../../features/common/dates';
+import { getEventPath } from '../../features/notifications/notificationContent';
+import { useSessionStore } from '../../store/sessionStore';
+import { useClock } from '../useClock';
+import { useServices } from '../useServices';
+import { raiseNewRecords } from './raiseNewRecords';
+import { removeUserNotifications } from './releaseUserNotifications';
+import { useNotificationPrefsSync } from './useNotificationPrefsSync';
+import { useMarkNotificationsRead, useNotificationRecords } from './useNotificationRecords';
+import { useNotificationSchedule } from './useNotificationSchedule';
+
+function getTimezone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** Keeps notifications scheduled, synced and raised, and opens the screen of a tapped one. */
+export function useNotificationSync(): void {
+  const services = useServices();
+  const { localNotifications } = services;
+  const linkTo = useLinkTo();
+  const userId = useSessionStore(({ user }) => user?.id);
+  const timezone = useClock(getTimezone, MINUTE_MS);
+  const { data: records } = useNotificationRecords('newest');
+  const markRead = useMarkNotificationsRead();
+
+  useNotificationSchedule(timezone);
+  useNotificationPrefsSync(timezone);
+
+  useEffect(() => {
+    if (userId && records) {
+      void raiseNewRecords(services, userId, records);
+    }
+  }, [services, userId, records]);
+
+  const openPath = useEffectEvent((path: string) => {
+    linkTo(path);
+    markRead.mutate(records?.filter(({ event }) => getEventPath(event) === path) ?? []);
+  });
+  useEffect(() => localNotifications.subscribeToPresses(openPath), [localNotifications]);
+
+  // A session can also end without the sign-out button, as when the account is deleted.
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ user }, { user: previousUser }) => {
+        if (previousUser && previousUser.id !== user?.id) {
+          void removeUserNotifications(localNotifications);
+        }
+      }),
+    [localNotifications],
+  );
+}

@@ -10,6 +10,72 @@ export const notifications: typeof tr.notifications = {
     order: { title: 'Orders', description: 'When the status changes' },
     dailySaying: { title: 'Daily saying', description: 'Every morning at {{time}}' },
   },
+  settingsTitle: 'Notification settings',
+  inbox: {
+    unread: 'New',
+    markAllRead: 'Mark all as read',
+    emptyTitle: 'No notifications yet',
+    emptyMessage:
+      'When a reading you joined is completed, or your order’s status changes, you will see it here.',
+    openSettings: 'Set up notifications',
+    guestTitle: 'News of readings and orders',
+    guestMessage:
+      'Sign in to see it. Prayer time, holy day and daily saying notifications need no account.',
+  },
+  quietHours: {
+    title: 'Quiet hours',
+    description: 'No notifications in this period',
+    start: 'Start',
+    end: 'End',
+    conflict_one: '{{names}} is in this period, so you will not be notified of it.',
+    conflict_other: '{{names}} are in this period, so you will not be notified of them.',
+    emptyRange: 'The start and the end are the same, so nothing is silenced.',
+    holyDayReminder: 'Holy day reminder',
+    sectionReminder: 'Section reminder',
+  },
+  access: {
+    notRequested: 'Rahle needs your permission to send notifications.',
+    allow: 'Allow',
+    blocked: 'Rahle’s notifications are off in your phone’s settings, so none will arrive.',
+    typesBlocked: 'These notifications are off in your phone’s settings: {{names}}.',
+    openSettings: 'Open phone settings',
+  },
+  exactAlarms: {
+    title: 'Get notifications on time',
+    message:
+      'The “Alarms and reminders” permission is off on your phone. Without it, notifications can be up to an hour late.',
+    openSettings: 'Allow alarms',
+    later: 'Later',
+  },
+  test: {
+    send: 'Send a test notification',
+    sent: 'Test notification sent',
+    title: 'Notifications are working',
+    body: 'This is how Rahle’s notifications will look.',
+  },
+  holyDayToggles: {
+    title: 'Reminders',
+    weekBefore: 'A week before',
+    dayBefore: 'A day before',
+    morning: 'That morning',
+    time: 'At {{time}}',
+    quietTime: '{{time}} is in quiet hours; it will not arrive',
+    typeOff: 'You have turned holy day notifications off.',
+    enable: 'Turn them on',
+  },
+  prayer: {
+    title: '{{name}} time',
+    openApp: 'Please open Rahle to keep receiving prayer times.',
+    cityRequired: 'Prayer time notifications start when you choose your city.',
+    chooseCity: 'Choose a city',
+  },
+  holyDay: {
+    weekBefore: 'One week to go: {{date}}.',
+    dayBefore: 'Tomorrow, {{date}}.',
+    morning: 'Today, {{date}}. May it be blessed.',
+  },
+  sectionDue_one: 'Tomorrow is the last day. Your section: {{numbers}}.',
+  sectionDue_other: 'Tomorrow is the last day. Your sections: {{numbers}}.',
   readingCompleted: {
     title: 'Reading completed',
     body: 'All thirty sections of “{{title}}” have been read. May Allah accept it.',
@@ -23,4 +89,7 @@ export const notifications: typeof tr.notifications = {
   },
 };
 
-export const notificationsErrors: typeof tr.notificationsErrors = {};
+export const notificationsErrors: typeof tr.notificationsErrors = {
+  notificationsBlocked: 'First allow notifications in your phone’s settings.',
+  quietHoursActive: 'It is quiet hours now, so no notification will arrive.',
+};

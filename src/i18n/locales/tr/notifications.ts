@@ -8,6 +8,72 @@ export const notifications = {
     order: { title: 'Siparişler', description: 'Durum değiştiğinde' },
     dailySaying: { title: 'Günün sözü', description: 'Her sabah {{time}}' },
   },
+  settingsTitle: 'Bildirim ayarları',
+  inbox: {
+    unread: 'Yeni',
+    markAllRead: 'Tümünü okundu say',
+    emptyTitle: 'Henüz bildiriminiz yok',
+    emptyMessage:
+      'Katıldığınız bir hatim tamamlandığında ya da siparişinizin durumu değiştiğinde burada görürsünüz.',
+    openSettings: 'Bildirimleri ayarla',
+    guestTitle: 'Hatim ve sipariş haberleri',
+    guestMessage:
+      'Bunları görmek için giriş yapın. Namaz vakti, dinî gün ve günün sözü bildirimleri için hesap gerekmez.',
+  },
+  quietHours: {
+    title: 'Sessiz saatler',
+    description: 'Bu aralıkta bildirim gelmez',
+    start: 'Başlangıç',
+    end: 'Bitiş',
+    conflict_one: '{{names}} bu aralıkta; bildirimi gelmeyecek.',
+    conflict_other: '{{names}} bu aralıkta; bildirimleri gelmeyecek.',
+    emptyRange: 'Başlangıç ve bitiş aynı olduğu için hiçbir bildirim susturulmuyor.',
+    holyDayReminder: 'Dinî gün hatırlatması',
+    sectionReminder: 'Cüz hatırlatması',
+  },
+  access: {
+    notRequested: 'Bildirim alabilmeniz için izin vermeniz gerekiyor.',
+    allow: 'İzin ver',
+    blocked: 'Rahle’nin bildirimleri telefonunuzun ayarlarında kapalı; hiçbir bildirim gelmeyecek.',
+    typesBlocked: 'Şu bildirimler telefonunuzun ayarlarında kapalı: {{names}}.',
+    openSettings: 'Telefon ayarlarını aç',
+  },
+  exactAlarms: {
+    title: 'Bildirimler tam vaktinde gelsin',
+    message:
+      'Telefonunuzda “Alarmlar ve hatırlatıcılar” izni kapalı. İzin vermezseniz bildirimler bir saate kadar gecikebilir.',
+    openSettings: 'Alarm iznini aç',
+    later: 'Daha sonra',
+  },
+  test: {
+    send: 'Deneme bildirimi gönder',
+    sent: 'Deneme bildirimi gönderildi',
+    title: 'Bildirimler çalışıyor',
+    body: 'Rahle’nin bildirimleri böyle görünecek.',
+  },
+  holyDayToggles: {
+    title: 'Hatırlatmalar',
+    weekBefore: 'Bir hafta önce',
+    dayBefore: 'Bir gün önce',
+    morning: 'O günün sabahı',
+    time: 'Saat {{time}}',
+    quietTime: 'Saat {{time}} sessiz saatlerde; gelmeyecek',
+    typeOff: 'Dinî gün bildirimlerini kapatmışsınız.',
+    enable: 'Bildirimleri aç',
+  },
+  prayer: {
+    title: '{{name}} vakti',
+    openApp: 'Vakit bildirimlerinin sürmesi için lütfen Rahle’yi açın.',
+    cityRequired: 'Namaz vakti bildirimleri, şehrinizi seçtiğinizde başlar.',
+    chooseCity: 'Şehir seç',
+  },
+  holyDay: {
+    weekBefore: 'Bir hafta kaldı: {{date}}.',
+    dayBefore: 'Yarın, {{date}}.',
+    morning: 'Bugün, {{date}}. Mübarek olsun.',
+  },
+  sectionDue_one: 'Yarın son gün. Sizdeki cüz: {{numbers}}.',
+  sectionDue_other: 'Yarın son gün. Sizdeki cüzler: {{numbers}}.',
   readingCompleted: {
     title: 'Hatim tamamlandı',
     body: '“{{title}}” için otuz cüzün hepsi okundu. Allah kabul etsin.',
@@ -21,4 +87,7 @@ export const notifications = {
   },
 };
 
-export const notificationsErrors = {};
+export const notificationsErrors = {
+  notificationsBlocked: 'Önce telefonunuzun ayarlarından bildirimlere izin verin.',
+  quietHoursActive: 'Şu an sessiz saatlerdesiniz; bu aralıkta bildirim gelmez.',
+};

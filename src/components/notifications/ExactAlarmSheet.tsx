@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExactAlarmPromptStore } from '../../hooks/notifications/useNotificationPermissionPrompt';
+import { useServices } from '../../hooks/useServices';
+import { ConfirmSheet } from '../ConfirmSheet';
+
+function closeSheet(): void {
+  useExactAlarmPromptStore.setState({ isOpen: false });
+}
+
+/** Follows the first permission request on a phone that withholds exact alarms. */
+export function ExactAlarmSheet(): ReactElement {
+  const { t } = useTranslation();
+  const { localNotifications } = useServices();
+  const { isOpen } = useExactAlarmPromptStore();
+
+  function openSettings(): void {
+    closeSheet();
+    void localNotifications.openExactAlarmSettings();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={t('notifications.exactAlarms.title')}
+      message={t('notifications.exactAlarms.message')}
+      confirmLabel={t('notifications.exactAlarms.openSettings')}
+      cancelLabel={t('notifications.exactAlarms.later')}
+      onConfirm={openSettings}
+      onClose={closeSheet}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { getTranslator } from '../../i18n/locales/translate';
+import { addDays, getLocalDate } from '../common/dates';
+import type { Language } from '../common/schemas';
+import type { HolyDay } from '../holyDays/holyDay';
+import type { PrayerDay } from '../prayerTimes/prayerDay';
+import type { Saying } from '../sayings/saying';
+import type { PlannedNotification } from './localNotification';
+import { isNotificationAllowed, type NotificationSettings } from './notificationSettings';
+import {
+  createHolyDayReminders,
+  createPrayerReminder,
+  createSayingReminder,
+  createSectionReminders,
+  isInPlanPeriod,
+  listUpcomingPrayers,
+  PLAN_DAY_COUNT,
+  type HeldReading,
+} from './reminders';
+import {
+  DEFAULT_HOLY_DAY_REMINDERS,
+  getLocalTimeOfDay,
+  type HolyDayReminders,
+} from './reminderTimes';
+
+/** notifee's documented limit on Android; iOS allows 64. */
+export const MAX_PLANNED_COUNT = 50;
+
+export interface PlanInput {
+  now: number;
+  language: Language;
+  settings: NotificationSettings;
+  cityName: string;
+  prayerDays: PrayerDay[];
+  getDailySaying: (date: string) => Saying | null | undefined;
+  /** In order of date. */
+  holyDays: HolyDay[];
+  remindersByHolyDayId: Record<string, HolyDayReminders>;
+  heldReadings: HeldReading[];
+}
+
+function compareByDeliveryTime(first: PlannedNotification, second: PlannedNotification): number {
+  return first.deliverAt - second.deliverAt;
+}
+
+function createSayingReminders({
+  now,
+  language,
+  getDailySaying,
+}: PlanInput): PlannedNotification[] {
+  const today = getLocalDate(now);
+  // Seven days from this afternoon include the eighth date's morning.
+  const dates = Array.from({ length: PLAN_DAY_COUNT + 1 }, (_, index) => addDays(today, index));
+  return dates.flatMap((date) => {
+    const saying = getDailySaying(date);
+    return saying ? createSayingReminder(date, saying, language) : [];
+  });
+}
+
+/** The plan can only be extended by the app, so its last prayer asks the user to open it. */
+function addOpenAppRequest(plan: PlannedNotification[], language: Language): PlannedNotification[] {
+  const lastPrayer = plan.filter(({ type }) => type === 'prayer').pop();
+  const request = getTranslator(language)('notifications.prayer.openApp');
+  return plan.map((notification) =>
+    notification === lastPrayer
+      ? { ...notification, body: `${notification.body}\n${request}` }
+      : notification,
+  );
+}
+
+/**
+ * The local notifications of the next seven days, in order of time, and the next holy day's
+ * reminders however far off they are. The cap drops the latest of the others.
+ */
+export function planNotifications(input: PlanInput): PlannedNotification[] {
+  const { now, language, settings, cityName } = input;
+  const isDeliverable = ({ type, deliverAt }: PlannedNotification): boolean =>
+    deliverAt > now && isNotificationAllowed(settings, type, getLocalTimeOfDay(deliverAt));
+
+  const [nextHolyDayReminders = [], ...laterHolyDayReminders] = input.holyDays
+    .map((holyDay) => {
+      const reminders = input.remindersByHolyDayId[holyDay.id] ?? DEFAULT_HOLY_DAY_REMINDERS;
+      return createHolyDayReminders(holyDay, reminders, language).filter(isDeliverable);
+    })
+    .filter((reminders) => reminders.length > 0);
+
+  const otherReminders = [
+    ...listUpcomingPrayers(input.prayerDays, now).map((prayer) =>
+      createPrayerReminder(prayer, cityName, language),
+    ),
+    ...createSayingReminders(input),
+    ...input.heldReadings.flatMap((reading) => createSectionReminders(reading, language)),
+    ...laterHolyDayReminders.flat(),
+  ]
+    .filter((reminder) => isInPlanPeriod(reminder.deliverAt, now) && isDeliverable(reminder))
+    .sort(compareByDeliveryTime)
+    .slice(0, MAX_PLANNED_COUNT - nextHolyDayReminders.length);
+
+  const plan = [...nextHolyDayReminders, ...otherReminders].sort(compareByDeliveryTime);
+  return addOpenAppRequest(plan, language);
+}
