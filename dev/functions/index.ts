@@ -2,8 +2,9 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import { createFakePushService } from '../fakes/fakePushService';
 import { HOST, PORTS } from '../settings';
+import { runBareTransaction } from './benchFunctions';
 
-export = createFunctions({
+const functions = createFunctions({
   mailer: createSmtpMailer(() => ({
     host: HOST,
     port: PORTS.smtp,
@@ -12,3 +13,5 @@ export = createFunctions({
   pushSender: createFakePushService(),
   getMediaBaseUrl: () => `http://${HOST}:${PORTS.media}`,
 });
+
+export = { ...functions, runBareTransaction };

@@ -18,7 +18,9 @@ export function describeEvent(event: NotificationEvent, t: TFunction): Notificat
     case 'reading':
       return {
         title: t('notifications.readingCompleted.title'),
-        body: t('notifications.readingCompleted.body', { title: event.readingTitle }),
+        body: t('notifications.readingCompleted.body', {
+          title: event.readingTitle || t('readings.untitled'),
+        }),
         path,
       };
     case 'order':

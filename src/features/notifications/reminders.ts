@@ -94,12 +94,20 @@ export function createSectionReminders(
   if (dueDate === null || sectionNumbers.length === 0) {
     return [];
   }
-  const body = getTranslator(language)('notifications.sectionDue', {
+  const t = getTranslator(language);
+  const body = t('notifications.sectionDue', {
     count: sectionNumbers.length,
     numbers: sectionNumbers.join(', '),
   });
   const deliverAt = getLocalInstant(addDays(dueDate, -1), SECTION_REMINDER_TIME);
   return [
-    { id: `reading/${id}`, type: 'reading', deliverAt, title, body, path: `/readings/${id}` },
+    {
+      id: `reading/${id}`,
+      type: 'reading',
+      deliverAt,
+      title: title || t('readings.untitled'),
+      body,
+      path: `/readings/${id}`,
+    },
   ];
 }

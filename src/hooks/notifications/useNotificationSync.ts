@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { MINUTE_MS } from '../../features/common/dates';
 import { getEventPath } from '../../features/notifications/notificationContent';
 import { useSessionStore } from '../../store/sessionStore';
+import { useActiveReadings } from '../readings/useActiveReadings';
 import { useClock } from '../useClock';
 import { useServices } from '../useServices';
 import { raiseNewRecords } from './raiseNewRecords';
@@ -25,6 +26,8 @@ export function useNotificationSync(): void {
   const { data: records } = useNotificationRecords('newest');
   const markRead = useMarkNotificationsRead();
 
+  // Keeps the saved readings current for the plan, also when the app starts on another tab.
+  useActiveReadings();
   useNotificationSchedule(timezone);
   useNotificationPrefsSync(timezone);
 
