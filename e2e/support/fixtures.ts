@@ -1,10 +1,12 @@
 import { test as baseTest, expect, type BrowserContextOptions } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { adminFirestore } from '../../dev/admin';
 import { closeClients, createSignedInClient } from '../../dev/nodeClients';
 import { createTestLogins } from '../../dev/seed/accounts';
 import { EMULATOR_SETTINGS } from '../../dev/settings';
 import { resetData } from '../../dev/testing/resetData';
 import type { TestLogin } from '../../dev/testLogins';
+import { userProfileSchema } from '../../src/features/account/userProfile';
 import { getTranslator } from '../../src/i18n/locales/translate';
 import { Device } from './device';
 
@@ -34,10 +36,20 @@ function getTranslatorForLocale(locale = 'tr'): TFunction {
   return getTranslator(locale.startsWith('tr') ? 'tr' : 'en');
 }
 
-/** The entry that Firebase's `browserLocalPersistence` writes at sign-in. */
-async function createSessionEntry(user: TestLogin): Promise<Record<string, unknown>> {
-  const { auth } = await createSignedInClient(user);
-  return { [`firebase:authUser:${EMULATOR_SETTINGS.options.apiKey}:[DEFAULT]`]: auth.currentUser };
+/** What a signed-in device has stored: Firebase's session, and the app's copy of the profile. */
+async function createSessionEntries(login: TestLogin): Promise<Record<string, unknown>> {
+  const { auth } = await createSignedInClient(login);
+  const snapshot = await adminFirestore.doc(`users/${login.id}`).get();
+  const user = snapshot.exists
+    ? {
+        ...userProfileSchema.parse({ ...snapshot.data(), id: login.id }),
+        isEmailVerified: auth.currentUser?.emailVerified,
+      }
+    : null;
+  return {
+    [`firebase:authUser:${EMULATOR_SETTINGS.options.apiKey}:[DEFAULT]`]: auth.currentUser,
+    session: { version: 1, value: { user } },
+  };
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -60,7 +72,7 @@ export const test = baseTest.extend<Fixtures>({
     const pageErrors: string[] = [];
 
     await use(async ({ user, path = '/', time, storage, ...contextOptions } = {}) => {
-      const entries = { ...(user && (await createSessionEntry(user))), ...storage };
+      const entries = { ...(user && (await createSessionEntries(user))), ...storage };
       const localStorage = Object.entries(entries).map(([name, value]) => ({
         name,
         value: JSON.stringify(value),
