@@ -1,6 +1,93 @@
-// Owner: account
+import { region } from 'firebase-functions/v1';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import {
+  cancelAccountDeletion,
+  requestAccountDeletion,
+} from '../../../src/features/account/deletion';
+import { setFeedbackResolved, submitFeedback } from '../../../src/features/account/feedback';
+import { createUserProfile } from '../../../src/features/account/registration';
+import { searchUsers, setUserRoles } from '../../../src/features/account/roles';
+import { redeemSignInCode, requestSignInCode } from '../../../src/features/account/signInCode';
+import { FUNCTIONS_REGION } from '../../../src/features/common/callableContract';
+import { createCallable } from '../common/createCallable';
 import type { FunctionDependencies } from '../dependencies';
+import { createProfile } from './createProfile';
+import { deleteExpiredDocuments } from './deleteDocuments';
+import { deleteDueAccounts } from './deleteDueAccounts';
+import { cancelDeletion, scheduleDeletion } from './deletionRequests';
+import { eraseAccountOfDeletedSignIn } from './eraseAccount';
+import { markFeedback, storeFeedback } from './feedback';
+import { findUsers } from './findUsers';
+import { applyRoles } from './roles';
+import { exchangeSignInCode, mailSignInCode, queueSignInCodeRequest } from './signInCodes';
 
-export function createAccountFunctions(_dependencies: FunctionDependencies): object {
-  return {};
+const ERASURE_TIMEOUT_SECONDS = 540;
+
+export function createAccountFunctions({ mailer }: FunctionDependencies): object {
+  return {
+    createUserProfile: createCallable(createUserProfile, async (input, _caller, { auth }) => {
+      await createProfile(auth?.uid, input);
+      return null;
+    }),
+
+    requestSignInCode: createCallable(requestSignInCode, async ({ email, language }) => {
+      await queueSignInCodeRequest(email, language, Date.now());
+      return null;
+    }),
+    sendSignInCode: onDocumentCreated(
+      {
+        region: FUNCTIONS_REGION,
+        document: 'signInCodeRequests/{requestId}',
+        secrets: mailer.secrets,
+      },
+      ({ params }) => mailSignInCode(mailer, params.requestId, Date.now()),
+    ),
+    redeemSignInCode: createCallable(redeemSignInCode, async ({ email, code }) => ({
+      customToken: await exchangeSignInCode(email, code, Date.now()),
+    })),
+
+    searchUsers: createCallable(searchUsers, findUsers),
+    setUserRoles: createCallable(setUserRoles, async ({ userId, ...roles }) => {
+      await applyRoles(userId, roles);
+      return null;
+    }),
+
+    submitFeedback: createCallable(submitFeedback, async (input, _caller, request) => {
+      const origin = { userId: request.auth?.uid, ipAddress: request.rawRequest.ip };
+      await storeFeedback(input, origin, Date.now());
+      return null;
+    }),
+    setFeedbackResolved: createCallable(setFeedbackResolved, async ({ feedbackId, isResolved }) => {
+      await markFeedback(feedbackId, isResolved);
+      return null;
+    }),
+
+    requestAccountDeletion: createCallable(requestAccountDeletion, async ({ language }, caller) => {
+      await scheduleDeletion(caller.id, language);
+      return null;
+    }),
+    cancelAccountDeletion: createCallable(cancelAccountDeletion, async (_input, caller) => {
+      await cancelDeletion(caller.id);
+      return null;
+    }),
+    deleteExpiredData: onSchedule(
+      {
+        region: FUNCTIONS_REGION,
+        schedule: 'every day 03:00',
+        timeZone: 'Europe/Istanbul',
+        timeoutSeconds: ERASURE_TIMEOUT_SECONDS,
+        retryCount: 3,
+      },
+      async () => {
+        await deleteExpiredDocuments(Date.now());
+        await deleteDueAccounts(Date.now());
+      },
+    ),
+    // Only the first generation of Cloud Functions has a trigger for a deleted sign-in.
+    eraseDeletedSignIn: region(FUNCTIONS_REGION)
+      .runWith({ timeoutSeconds: ERASURE_TIMEOUT_SECONDS, failurePolicy: true })
+      .auth.user()
+      .onDelete(({ uid }) => eraseAccountOfDeletedSignIn(uid)),
+  };
 }

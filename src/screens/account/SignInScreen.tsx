@@ -16,7 +16,7 @@ import { useFinishSignIn } from '../../hooks/account/useFinishSignIn';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { signInWithPassword } from '../../services/firebase/authentication';
-import { createNextFieldProps, EMAIL_INPUT_PROPS } from './inputProps';
+import { createLastFieldProps, createNextFieldProps, EMAIL_INPUT_PROPS } from './inputProps';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -66,23 +66,28 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         </>
       }
     >
-      <Text color="secondaryText">{t('account.signIn.introduction')}</Text>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t('account.fields.email')}
-        {...EMAIL_INPUT_PROPS}
-        {...createNextFieldProps(() => form.setFocus('password'))}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t('account.fields.password')}
-        isPassword
-        autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      {(submitForm) => (
+        <>
+          <Text color="secondaryText">{t('account.signIn.introduction')}</Text>
+          <FormTextField
+            control={form.control}
+            name="email"
+            label={t('account.fields.email')}
+            {...EMAIL_INPUT_PROPS}
+            {...createNextFieldProps(() => form.setFocus('password'))}
+          />
+          <FormTextField
+            control={form.control}
+            name="password"
+            label={t('account.fields.password')}
+            isPassword
+            autoComplete="current-password"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...createLastFieldProps(submitForm)}
+          />
+        </>
+      )}
     </FormScreen>
   );
 }

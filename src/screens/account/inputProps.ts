@@ -17,3 +17,7 @@ export const EMAIL_INPUT_PROPS = {
 export function createNextFieldProps(focusNextField: () => void): TextInputProps {
   return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
 }
+
+export function createLastFieldProps(submitForm: () => void): TextInputProps {
+  return { enterKeyHint: 'done', onSubmitEditing: () => submitForm() };
+}

@@ -1,6 +1,7 @@
 import { doc, type DocumentReference } from 'firebase/firestore';
 import { getInitials } from '../../features/account/initials';
 import type { ProfileDetails } from '../../features/account/registration';
+import { getAuthUser } from './authentication';
 import type { FirebaseClient } from './client';
 import { runWriteTransaction } from './runWriteTransaction';
 
@@ -8,13 +9,12 @@ export function getProfileReference(client: FirebaseClient, userId: string): Doc
   return doc(client.firestore, 'users', userId);
 }
 
-export function saveProfileDetails(
+export async function saveProfileDetails(
   client: FirebaseClient,
-  userId: string,
   { displayName, phone }: ProfileDetails,
 ): Promise<void> {
-  const reference = getProfileReference(client, userId);
-  return runWriteTransaction(client, async (transaction) => {
+  const reference = getProfileReference(client, getAuthUser(client).uid);
+  await runWriteTransaction(client, async (transaction) => {
     await transaction.get(reference);
     transaction.update(reference, { displayName, initials: getInitials(displayName), phone });
   });

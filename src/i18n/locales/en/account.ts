@@ -84,7 +84,6 @@ export const account: typeof tr.account = {
   },
   membership: {
     title: 'Foundation membership',
-    summary: 'Whom to ask about starting readings',
     explanation:
       'Foundation members start readings. If you are a member or would like to become one, contact the foundation’s staff and give them your account’s e-mail address ({{email}}).',
     writeMessage: 'Write to the staff',
@@ -124,6 +123,7 @@ export const account: typeof tr.account = {
       'Your orders are kept without your name, as the law requires. An order on its way keeps its address until delivery.',
     confirmation: 'We will e-mail you when it is done.',
     confirm: 'Request deletion',
+    requested: 'Your deletion request was received',
     pending: 'Your account will be deleted on {{date}}.',
     cancel: 'Cancel deletion',
     cancelled: 'Your deletion request was cancelled',
@@ -146,8 +146,16 @@ export const account: typeof tr.account = {
   },
   inbox: {
     title: 'Inbox',
-    open: 'Waiting',
-    resolved: 'Done',
+    open: {
+      label: 'Waiting',
+      emptyTitle: 'Nothing is waiting',
+      emptyMessage: 'Users’ feedback and reported readings appear here.',
+    },
+    resolved: {
+      label: 'Done',
+      emptyTitle: 'Nothing is marked done',
+      emptyMessage: 'Messages that you mark done are kept here.',
+    },
     kinds: { feedback: 'Feedback', report: 'Reported reading' },
     guest: 'Guest',
     noReason: 'No reason was given.',
@@ -155,10 +163,6 @@ export const account: typeof tr.account = {
     reply: 'Reply',
     resolve: 'Mark done',
     reopen: 'Move to waiting',
-    emptyOpenTitle: 'Nothing is waiting',
-    emptyOpenMessage: 'Users’ feedback and reported readings appear here.',
-    emptyResolvedTitle: 'Nothing is marked done',
-    emptyResolvedMessage: 'Messages that you mark done are kept here.',
   },
 };
 

@@ -84,7 +84,6 @@ export const account = {
   },
   membership: {
     title: 'Vakıf üyeliği',
-    summary: 'Hatim başlatmak için kime başvurmalı?',
     explanation:
       'Hatimleri vakıf üyeleri başlatır. Üyeyseniz ya da üye olmak istiyorsanız vakıf görevlilerine başvurup hesabınızın e-posta adresini ({{email}}) bildirin.',
     writeMessage: 'Görevlilere yazın',
@@ -125,6 +124,7 @@ export const account = {
       'Siparişleriniz yasa gereği, adınız olmadan saklanır. Yoldaki bir siparişin adresi teslimata kadar kalır.',
     confirmation: 'Silme tamamlandığında size e-posta göndeririz.',
     confirm: 'Silme talebi oluştur',
+    requested: 'Silme talebiniz alındı',
     pending: 'Hesabınız {{date}} tarihinde silinecek.',
     cancel: 'Silmekten vazgeç',
     cancelled: 'Silme talebiniz iptal edildi',
@@ -147,8 +147,16 @@ export const account = {
   },
   inbox: {
     title: 'Gelen kutusu',
-    open: 'Bekleyen',
-    resolved: 'Tamamlanan',
+    open: {
+      label: 'Bekleyen',
+      emptyTitle: 'Bekleyen mesaj yok',
+      emptyMessage: 'Kullanıcıların görüşleri ve hatim şikâyetleri burada görünür.',
+    },
+    resolved: {
+      label: 'Tamamlanan',
+      emptyTitle: 'Tamamlanan mesaj yok',
+      emptyMessage: 'Tamamlandı olarak işaretlediğiniz mesajlar burada saklanır.',
+    },
     kinds: { feedback: 'Görüş', report: 'Hatim şikâyeti' },
     guest: 'Misafir',
     noReason: 'Gerekçe yazılmamış.',
@@ -156,10 +164,6 @@ export const account = {
     reply: 'Yanıtla',
     resolve: 'Tamamlandı',
     reopen: 'Bekleyenlere al',
-    emptyOpenTitle: 'Bekleyen mesaj yok',
-    emptyOpenMessage: 'Kullanıcıların görüşleri ve hatim şikâyetleri burada görünür.',
-    emptyResolvedTitle: 'Tamamlanan mesaj yok',
-    emptyResolvedMessage: 'Tamamlandı olarak işaretlediğiniz mesajlar burada saklanır.',
   },
 };
 

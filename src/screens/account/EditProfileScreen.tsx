@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../components/FormFields';
+import { FormScreen } from '../../components/FormScreen';
+import { profileDetailsSchema, type ProfileDetails } from '../../features/account/registration';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { saveProfileDetails } from '../../services/firebase/users';
+import { showToast } from '../../store/toastStore';
+import { createNextFieldProps, NAME_INPUT_PROPS } from './inputProps';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const user = useCurrentUser();
+  const form = useForm({
+    resolver: zodResolver(profileDetailsSchema),
+    defaultValues: { displayName: user?.displayName ?? '', phone: user?.phone ?? '' },
+  });
+
+  async function saveDetails(details: ProfileDetails): Promise<void> {
+    await saveProfileDetails(firebase, details);
+    showToast(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('account.profile.editTitle')}
+      form={form}
+      submitLabel={t('common.save')}
+      onSubmit={saveDetails}
+    >
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('account.fields.displayName')}
+        hint={t('account.fields.displayNameHint')}
+        {...NAME_INPUT_PROPS}
+        {...createNextFieldProps(() => form.setFocus('phone'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t('common.optional', { label: t('account.fields.phone') })}
+        hint={t('account.fields.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </FormScreen>
+  );
+}

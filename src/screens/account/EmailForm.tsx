@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormTextField } from '../../components/FormFields';
+import { FormScreen } from '../../components/FormScreen';
+import { Text } from '../../components/Text';
+import { emailSchema } from '../../features/common/schemas';
+import { createLastFieldProps, EMAIL_INPUT_PROPS } from './inputProps';
+
+const emailFormSchema = z.object({ email: emailSchema });
+
+interface EmailFormProps {
+  title: string;
+  introduction: string;
+  submitLabel: string;
+  initialEmail: string;
+  onSubmit: (email: string) => Promise<void>;
+}
+
+/** A screen that asks for the address to send something to. */
+export function EmailForm({
+  title,
+  introduction,
+  submitLabel,
+  initialEmail,
+  onSubmit,
+}: EmailFormProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  });
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={submitLabel}
+      onSubmit={({ email }) => onSubmit(email)}
+      confirmsDiscard={false}
+    >
+      {(submitForm) => (
+        <>
+          <Text color="secondaryText">{introduction}</Text>
+          <FormTextField
+            control={form.control}
+            name="email"
+            label={t('account.fields.email')}
+            {...EMAIL_INPUT_PROPS}
+            {...createLastFieldProps(submitForm)}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

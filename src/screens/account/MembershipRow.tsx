@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useFoundationSettings } from '../../hooks/useFoundationSettings';
+import { useOpenLink } from '../../hooks/useOpenLink';
+
+function ContactRows({ onWriteMessage }: { onWriteMessage: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { phone, email } = useFoundationSettings().data ?? {};
+  return (
+    <Card hasRows>
+      {!!phone && (
+        <ListRow
+          icon={Phone}
+          title={phone}
+          onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+        />
+      )}
+      {!!email && <ListRow icon={Mail} title={email} onPress={() => openLink(`mailto:${email}`)} />}
+      <ListRow
+        icon={MessageSquare}
+        title={t('account.membership.writeMessage')}
+        onPress={onWriteMessage}
+      />
+    </Card>
+  );
+}
+
+/** Tells a user who is not a member whom to ask. `email` is the user's own address. */
+export function MembershipRow({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openFeedbackForm(): void {
+    setIsSheetOpen(false);
+    navigation.navigate('Feedback');
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={BadgeCheck}
+        title={t('account.membership.title')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Sheet
+        isOpen={isSheetOpen}
+        title={t('account.membership.title')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <Text color="secondaryText">{t('account.membership.explanation', { email })}</Text>
+        <ContactRows onWriteMessage={openFeedbackForm} />
+      </Sheet>
+    </>
+  );
+}

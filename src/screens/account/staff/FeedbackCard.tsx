@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import Reply from 'lucide-react-native/icons/reply';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { Feedback } from '../../../features/account/feedback';
+import { useFormatDate } from '../../../hooks/useFormatDate';
+import { useOpenLink } from '../../../hooks/useOpenLink';
+
+interface FeedbackCardProps {
+  feedback: Feedback;
+  isSaving: boolean;
+  onToggleResolved: () => void;
+}
+
+export function FeedbackCard({
+  feedback: { kind, text, readingId, sender, isResolved, createdAt },
+  isSaving,
+  onToggleResolved,
+}: FeedbackCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatDate = useFormatDate();
+  const openLink = useOpenLink();
+
+  return (
+    <Card>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Badge
+          tone={kind === 'report' ? 'error' : 'brand'}
+          label={t(`account.inbox.kinds.${kind}`)}
+        />
+        <Text variant="caption" color="secondaryText">
+          {formatDate(createdAt, 'dayMonthTime')}
+        </Text>
+      </Row>
+      <Text selectable color={text ? 'text' : 'secondaryText'}>
+        {text || t('account.inbox.noReason')}
+      </Text>
+      <Text selectable variant="caption" color="secondaryText">
+        {sender ? `${sender.displayName} · ${sender.email}` : t('account.inbox.guest')}
+      </Text>
+      {readingId && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={BookOpen}
+          label={t('account.inbox.openReading')}
+          onPress={() => navigation.navigate('ReadingDetail', { readingId })}
+        />
+      )}
+      <Row gap="sm">
+        <Button
+          variant="secondary"
+          isCompact
+          icon={isResolved ? Undo2 : Check}
+          label={t(isResolved ? 'account.inbox.reopen' : 'account.inbox.resolve')}
+          isLoading={isSaving}
+          onPress={onToggleResolved}
+          style={styles.resolveButton}
+        />
+        {sender && (
+          <IconButton
+            icon={Reply}
+            label={t('account.inbox.reply')}
+            onPress={() => openLink(`mailto:${encodeURIComponent(sender.email)}`)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  resolveButton: { flex: 1 },
+});
