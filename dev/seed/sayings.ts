@@ -7,8 +7,8 @@ interface Work {
   sayings: [category: string, text: string][];
 }
 
-// Public-domain verse in today's spelling. Text, author and work were checked against online
-// editions, not against print. The categories are model-labelled.
+// Public-domain verse in today's spelling. Text, author and work were checked against digital
+// copies, not against print. The categories are model-labelled.
 const WORKS: Work[] = [
   {
     author: 'Yunus Emre',

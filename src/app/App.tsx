@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ExactAlarmSheet } from '../components/notifications/ExactAlarmSheet';
 import { Toast } from '../components/Toast';
 import { ServicesContext } from '../hooks/useServices';
 import { ThemeContext } from '../hooks/useTheme';
@@ -47,6 +48,7 @@ export function App({ services, hydration }: AppProps): ReactElement | null {
                 <ErrorBoundary>
                   <RootNavigator>
                     <SyncEffects />
+                    <ExactAlarmSheet />
                   </RootNavigator>
                 </ErrorBoundary>
                 <Toast />

@@ -3,7 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getLocalDate } from '../features/common/dates';
 import { useToday } from '../hooks/useClock';
 import { useErrorMessage } from '../hooks/useErrorMessage';
@@ -23,6 +23,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconGlyph;
   actions?: { label: string; onPress: () => void }[];
+  /** An action is waiting for the server. */
+  isBusy?: boolean;
 }
 
 export function Banner({
@@ -31,6 +33,7 @@ export function Banner({
   tone = 'accent',
   icon = tone === 'error' ? CircleAlert : Info,
   actions,
+  isBusy = false,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
@@ -54,12 +57,18 @@ export function Banner({
         {actions && (
           <Row isWrapping style={styles.actions}>
             {actions.map(({ label, onPress }) => (
-              <Touchable key={label} onPress={() => onPress()} style={styles.action}>
+              <Touchable
+                key={label}
+                disabled={isBusy}
+                onPress={() => onPress()}
+                style={styles.action}
+              >
                 <Text variant="captionStrong" color={foreground} style={styles.actionLabel}>
                   {label}
                 </Text>
               </Touchable>
             ))}
+            {isBusy && <ActivityIndicator color={colors[foreground]} />}
           </Row>
         )}
       </Column>

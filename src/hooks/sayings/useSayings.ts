@@ -24,7 +24,7 @@ function useSavedSayings<Data>(
   const isMissing = data === undefined;
 
   const { error, refetch } = useQuery({
-    queryKey: ['sayings'],
+    queryKey: ['sayings', isMissing ? 'download' : 'sync'],
     queryFn: async () => {
       await (isMissing ? downloadSayings : syncSayings)(firebase, storage);
       return null;

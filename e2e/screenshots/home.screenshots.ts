@@ -1,0 +1,33 @@
+import { adminFirestore } from '../../dev/admin';
+import { seedHolyDays } from '../../dev/seed/holyDays';
+import { seedReadings } from '../../dev/seed/readings';
+import { seedSayings } from '../../dev/seed/sayings';
+import { runSeeds } from '../../dev/seed/seedContext';
+import { testLogins } from '../../dev/testLogins';
+import { test } from '../support/screenshotFixtures';
+
+test('first run without a network', async ({ openDevice, capture, t }) => {
+  const device = await openDevice({ path: null });
+  await device.goOffline();
+  await device.open();
+  await device.page.getByText(t('errors.offline')).first().waitFor();
+  await capture('first-run-offline');
+});
+
+test('first run', async ({ openDevice, capture, t }) => {
+  await runSeeds([seedSayings, seedHolyDays]);
+  const { page } = await openDevice();
+  await page.getByRole('button', { name: t('sayings.addFavourite') }).waitFor();
+  await page.getByRole('progressbar').last().waitFor({ state: 'detached' });
+  await capture('first-run');
+});
+
+test('signed in, with a city and a reading', async ({ openDevice, capture, t }) => {
+  await runSeeds([seedSayings, seedHolyDays, seedReadings]);
+  await adminFirestore.doc(`users/${testLogins.user.id}`).update({ cityId: 'tr-34' });
+  const device = await openDevice({ user: testLogins.user });
+  await device.page.getByRole('button', { name: t('sayings.addFavourite') }).waitFor();
+  await device.page.getByRole('progressbar').last().waitFor({ state: 'detached' });
+  await capture('signed-in');
+  await capture('signed-in-full', { isFullHeight: true });
+});
