@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { groupReadingSchema, type GroupReading } from '../features/readings/groupReading';
+import {
+  groupReadingSchema,
+  toActiveReading,
+  type ActiveReading,
+  type GroupReading,
+} from '../features/readings/groupReading';
 import { sectionSchema, type Section } from '../features/readings/section';
-import { getUserKey, type DeviceStorage, type StorageEntry } from './deviceStorage';
+import { addUpdateTime, getUserKey, type DeviceStorage, type StorageEntry } from './deviceStorage';
 import type { ReadingFilter } from './firebase/readings';
 
 export const MAX_SAVED_READING_COUNT = 20;
@@ -12,6 +17,12 @@ export function getReadingListEntry(
 ): StorageEntry<GroupReading[]> {
   const key = getUserKey(userId, `readingLists/${filter}`);
   return { key, version: 1, schema: z.array(groupReadingSchema) };
+}
+
+/** What `useActiveReadings` last received, for code that runs outside React. */
+export function readSavedActiveReadings(storage: DeviceStorage, userId: string): ActiveReading[] {
+  const readings = storage.read(addUpdateTime(getReadingListEntry(userId, 'active')))?.data ?? [];
+  return readings.map((reading) => toActiveReading(reading, userId));
 }
 
 export function getReadingEntry(

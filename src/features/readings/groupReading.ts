@@ -45,3 +45,12 @@ export function getHeldSectionNumbers(summary: ReadingSummary, userId: string): 
     (_, index) => summary.holderIds[index] === userId && summary.sectionStates[index] === 'taken',
   );
 }
+
+export interface ActiveReading extends GroupReading {
+  /** Empty if the user has finished their sections, or only organises the reading. */
+  heldSectionNumbers: number[];
+}
+
+export function toActiveReading(reading: GroupReading, userId: string): ActiveReading {
+  return { ...reading, heldSectionNumbers: getHeldSectionNumbers(reading, userId) };
+}

@@ -10,13 +10,11 @@ import {
 import { isPastDate } from './dueDate';
 import { sectionNumberSchema } from './section';
 
-export const MAX_INTENTION_LENGTH = 300;
-
 const readingFieldsSchema = z.object({
   title: createLineSchema({ min: 3, max: 80, errorCode: 'invalidReadingTitle' }),
   intention: createParagraphSchema({
     min: 1,
-    max: MAX_INTENTION_LENGTH,
+    max: 300,
     errorCode: 'invalidIntention',
   }),
   dueDate: isoDateSchema.nullable(),

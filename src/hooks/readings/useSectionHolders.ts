@@ -8,15 +8,16 @@ import { useServices } from '../useServices';
 import type { ReadingDetail } from './useReadingDetail';
 
 /** The holders' full names, for the organiser. They are never saved on the device. */
-export function useSectionHolders({
-  reading,
-  sections,
-}: ReadingDetail): UseQueryResult<SectionHolder[]> {
+export function useSectionHolders(
+  { reading, sections }: ReadingDetail,
+  isEnabled = true,
+): UseQueryResult<SectionHolder[]> {
   const { firebase } = useServices();
   return useQuery({
     // `takenAt` changes with the holder, so a section never shows its previous holder's name.
     queryKey: ['sectionHolders', reading.id, sections.map((section) => section.takenAt)],
     queryFn: () => callFunction(firebase, getSectionHoldersContract, { readingId: reading.id }),
+    enabled: isEnabled,
     staleTime: Infinity,
   });
 }

@@ -22,8 +22,6 @@ export type SectionCommand =
   | { action: Exclude<SectionAction, 'assign'>; section: Section }
   | { action: 'assign'; section: Section; name: string };
 
-export type SectionMutation = UseMutationResult<unknown, Error, SectionCommand>;
-
 interface SectionMutationOptions extends Omit<SectionRequest, 'sectionNumber'> {
   onSuccess: (command: SectionCommand) => void;
   onError: (error: Error, command: SectionCommand) => void;
@@ -62,7 +60,7 @@ export function useSectionMutation({
   user,
   onSuccess,
   onError,
-}: SectionMutationOptions): SectionMutation {
+}: SectionMutationOptions): UseMutationResult<unknown, Error, SectionCommand> {
   const { firebase, haptics } = useServices();
   const promptForNotifications = useNotificationPermissionPrompt();
   return useMutation({

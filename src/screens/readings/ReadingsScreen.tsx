@@ -1,4 +1,80 @@
-// Owner: readings
-export function ReadingsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { ReadingCard } from '../../components/readings/ReadingCard';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SignInPrompt } from '../../components/SignInPrompt';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useReadings } from '../../hooks/readings/useReadings';
+import { ReadingCardSkeleton } from './ReadingSkeletons';
+
+const FILTERS = ['open', 'joined', 'ended'] as const;
+
+export function ReadingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
+  const readings = useReadings(filter);
+
+  if (!user) {
+    return (
+      <Screen header={<TabHeader title={t('common.tabs.Readings')} />}>
+        <SignInPrompt
+          icon={Users}
+          title={t('readings.guest.title')}
+          message={t('readings.guest.message')}
+        />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      <TabHeader title={t('common.tabs.Readings')}>
+        {user.isMember && (
+          <Button
+            isCompact
+            icon={Plus}
+            label={t('readings.list.newReading')}
+            onPress={() => navigation.navigate('ReadingForm')}
+          />
+        )}
+      </TabHeader>
+      <SegmentedControl
+        segments={FILTERS.map((value) => ({ value, label: t(`readings.list.${value}.label`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+  return (
+    <Screen hasList header={header}>
+      <List
+        query={readings}
+        scrollResetKey={filter}
+        renderItem={(reading) => <ReadingCard reading={reading} />}
+        skeleton={<ReadingCardSkeleton />}
+        emptyState={
+          <EmptyState
+            icon={BookOpen}
+            title={t(`readings.list.${filter}.emptyTitle`)}
+            message={t(`readings.list.${filter}.emptyMessage`)}
+            action={{
+              label: t(`readings.list.${filter}.emptyAction`),
+              onPress: () => setFilter(filter === 'open' ? 'ended' : 'open'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -3,8 +3,9 @@ import type * as tr from '../tr/readings';
 export const readings: typeof tr.readings = {
   untitled: 'Reading',
   sectionTitle: 'Section {{sectionNumber}}',
-  heldSections_one: 'You have section {{numbers}}',
-  heldSections_other: 'You have {{count}} sections',
+  heldSections_one: 'Section {{numbers}} is yours',
+  heldSections_other: 'Yours: {{numbers}}',
+  sectionNumberSeparator: ', ',
   status: { completed: 'Completed', closed: 'Closed' },
   states: { free: 'Free', taken: 'Taken', finished: 'Finished' },
   counts: {
@@ -49,6 +50,7 @@ export const readings: typeof tr.readings = {
   },
   detail: {
     invite: 'Send an invitation',
+    repeat: 'Start again',
     you: 'You',
     pages: 'Pages {{firstPage}}–{{lastPage}}',
     completedMessage: 'All thirty sections have been read. May Allah accept it.',
@@ -85,7 +87,6 @@ export const readings: typeof tr.readings = {
   menu: {
     holders: 'Readers',
     edit: 'Edit reading',
-    repeat: 'Start again',
     report: 'Report reading',
     close: 'Close reading',
     closeTitle: 'Close this reading?',
@@ -94,12 +95,11 @@ export const readings: typeof tr.readings = {
     removeTitle: 'Remove this reading?',
     removeMessage:
       'The reading and all its sections are deleted for everyone. This cannot be undone.',
-    removed: 'The reading was removed.',
   },
   holders: {
     emptyTitle: 'Nobody has taken a section yet',
     emptyMessage: 'The readers’ names appear here, to you only.',
-    assigned: 'assigned by you',
+    assigned: 'Assigned by you',
     erasedName: 'Name erased',
   },
   form: {
@@ -115,7 +115,7 @@ export const readings: typeof tr.readings = {
   },
   report: {
     explanation: 'Your report goes only to the foundation’s staff; the organiser does not see it.',
-    reason: 'Reason for your report',
+    reason: 'Reason',
     send: 'Send',
     sent: 'Your report was sent to the foundation’s staff.',
   },

@@ -2,7 +2,8 @@ export const readings = {
   untitled: 'Hatim',
   sectionTitle: '{{sectionNumber}}. cüz',
   heldSections_one: '{{numbers}}. cüz sizde',
-  heldSections_other: '{{count}} cüz sizde',
+  heldSections_other: '{{numbers}}. cüzler sizde',
+  sectionNumberSeparator: '., ',
   status: { completed: 'Tamamlandı', closed: 'Kapatıldı' },
   states: { free: 'Boş', taken: 'Okunuyor', finished: 'Okundu' },
   counts: {
@@ -47,6 +48,7 @@ export const readings = {
   },
   detail: {
     invite: 'Davet gönder',
+    repeat: 'Yeniden başlat',
     you: 'Siz',
     pages: 'Sayfa {{firstPage}}–{{lastPage}}',
     completedMessage: 'Otuz cüzün hepsi okundu. Allah kabul etsin.',
@@ -82,7 +84,6 @@ export const readings = {
   menu: {
     holders: 'Okuyanlar',
     edit: 'Hatmi düzenle',
-    repeat: 'Yeniden başlat',
     report: 'Hatmi şikâyet et',
     close: 'Hatmi kapat',
     closeTitle: 'Hatim kapatılsın mı?',
@@ -90,12 +91,11 @@ export const readings = {
     remove: 'Hatmi kaldır',
     removeTitle: 'Hatim kaldırılsın mı?',
     removeMessage: 'Hatim, bütün cüzleriyle birlikte herkes için silinir. Bu işlem geri alınamaz.',
-    removed: 'Hatim kaldırıldı.',
   },
   holders: {
     emptyTitle: 'Henüz cüz alan yok',
     emptyMessage: 'Cüz alanların adları burada, yalnızca size görünür.',
-    assigned: 'sizin ayırdığınız',
+    assigned: 'Onun adına siz ayırdınız',
     erasedName: 'Adı silinmiş',
   },
   form: {
@@ -111,7 +111,7 @@ export const readings = {
   },
   report: {
     explanation: 'Şikâyetiniz yalnızca vakıf görevlilerine iletilir; hatmi düzenleyen görmez.',
-    reason: 'Şikâyetinizin sebebi',
+    reason: 'Sebep',
     send: 'Gönder',
     sent: 'Şikâyetiniz vakıf görevlilerine iletildi.',
   },

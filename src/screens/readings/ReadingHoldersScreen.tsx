@@ -1,0 +1,110 @@
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { CardSkeleton } from '../../components/Skeleton';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { SectionHolder } from '../../features/readings/readingContracts';
+import type { Section } from '../../features/readings/section';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useReadingDetail, type ReadingDetail } from '../../hooks/readings/useReadingDetail';
+import { useSectionHolders } from '../../hooks/readings/useSectionHolders';
+import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/layout';
+import { ReadingNotFound } from './ReadingNotFound';
+
+interface HolderGroupProps {
+  state: 'taken' | 'finished';
+  sections: Section[];
+  holders: SectionHolder[];
+}
+
+function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactElement | null {
+  const { t } = useTranslation();
+  const groupSections = sections.filter((section) => section.state === state);
+  if (groupSections.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title={t(`readings.counts.${state}`, { sectionCount: groupSections.length })} />
+      <Card style={styles.group}>
+        {groupSections.map(({ sectionNumber, isAssigned }) => (
+          <Row key={sectionNumber} accessible gap="md" align="flex-start">
+            <Column isFlexible>
+              <Text variant="bodyStrong">
+                {holders.find((holder) => holder.sectionNumber === sectionNumber)?.name ??
+                  t('readings.holders.erasedName')}
+              </Text>
+              {isAssigned && (
+                <Text variant="caption" color="secondaryText">
+                  {t('readings.holders.assigned')}
+                </Text>
+              )}
+            </Column>
+            <Text color="secondaryText">{t('readings.sectionTitle', { sectionNumber })}</Text>
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function HolderList({ detail }: { detail: ReadingDetail }): ReactElement {
+  const { t } = useTranslation();
+  const query = useSectionHolders(detail);
+  if (detail.sections.every((section) => section.state === 'free')) {
+    return (
+      <EmptyState
+        icon={Users}
+        title={t('readings.holders.emptyTitle')}
+        message={t('readings.holders.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <QueryView query={query} skeleton={<CardSkeleton />}>
+      {(holders) => (
+        <>
+          <HolderGroup state="taken" sections={detail.sections} holders={holders} />
+          <HolderGroup state="finished" sections={detail.sections} holders={holders} />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+function LiveHolderList({
+  readingId,
+  userId,
+}: {
+  readingId: string;
+  userId: string;
+}): ReactElement {
+  const query = useReadingDetail(readingId, userId);
+  return (
+    <QueryView query={query} skeleton={<CardSkeleton />}>
+      {(detail) => (detail ? <HolderList detail={detail} /> : <ReadingNotFound />)}
+    </QueryView>
+  );
+}
+
+/** Shows the organiser who holds each section, by full name. */
+export function ReadingHoldersScreen({ route }: ScreenProps<'ReadingHolders'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  return (
+    <Screen header={<ScreenHeader title={t('readings.menu.holders')} />}>
+      {user && <LiveHolderList readingId={route.params.readingId} userId={user.id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.lg } });

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import type { CurrentUser } from '../../features/account/userProfile';
+import type { GroupReading } from '../../features/readings/groupReading';
+import {
+  closeReadingContract,
+  removeReadingContract,
+} from '../../features/readings/readingContracts';
+import {
+  canCloseReading,
+  canEditReading,
+  isOrganiser,
+} from '../../features/readings/readingPermissions';
+import { useCallable } from '../../hooks/useCallable';
+
+const CONTRACTS = { close: closeReadingContract, remove: removeReadingContract };
+
+type DestructiveAction = keyof typeof CONTRACTS;
+
+interface ConfirmationProps {
+  action: DestructiveAction;
+  readingId: string;
+  onClose: () => void;
+}
+
+function Confirmation({ action, readingId, onClose }: ConfirmationProps): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useCallable(CONTRACTS[action]);
+  return (
+    <>
+      <Text color="secondaryText">{t(`readings.menu.${action}Message`)}</Text>
+      <ErrorBanner error={mutation.error} />
+      <Button
+        variant="destructive"
+        label={t(`readings.menu.${action}`)}
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate({ readingId }, { onSuccess: onClose })}
+      />
+    </>
+  );
+}
+
+interface ReadingMenuProps {
+  isOpen: boolean;
+  reading: GroupReading;
+  user: CurrentUser;
+  onClose: () => void;
+}
+
+/** A confirmation replaces the menu within the sheet, because iOS presents one at a time. */
+export function ReadingMenu({ isOpen, reading, user, onClose }: ReadingMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [action, setAction] = useState<DestructiveAction | null>(null);
+  const { id: readingId, title, intention, dueDate } = reading;
+
+  function closeMenu(): void {
+    setAction(null);
+    onClose();
+  }
+
+  function openScreen(name: 'ReadingHolders' | 'ReadingReport'): void {
+    closeMenu();
+    navigation.navigate(name, { readingId });
+  }
+
+  function openEditForm(): void {
+    closeMenu();
+    navigation.navigate('ReadingForm', { readingId, initialValues: { title, intention, dueDate } });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={action ? t(`readings.menu.${action}Title`) : title || t('readings.untitled')}
+      onClose={closeMenu}
+    >
+      {action ? (
+        <Confirmation action={action} readingId={readingId} onClose={closeMenu} />
+      ) : (
+        <Card hasRows>
+          {isOrganiser(reading, user) && (
+            <ListRow
+              icon={Users}
+              title={t('readings.menu.holders')}
+              onPress={() => openScreen('ReadingHolders')}
+            />
+          )}
+          {canEditReading(reading, user) && (
+            <ListRow icon={Pencil} title={t('readings.menu.edit')} onPress={openEditForm} />
+          )}
+          <ListRow
+            icon={Flag}
+            title={t('readings.menu.report')}
+            onPress={() => openScreen('ReadingReport')}
+          />
+          {canCloseReading(reading, user) && (
+            <ListRow
+              isDestructive
+              icon={Lock}
+              title={t('readings.menu.close')}
+              onPress={() => setAction('close')}
+            />
+          )}
+          {user.isStaff && (
+            <ListRow
+              isDestructive
+              icon={Trash}
+              title={t('readings.menu.remove')}
+              onPress={() => setAction('remove')}
+            />
+          )}
+        </Card>
+      )}
+      <Button variant="secondary" label={t('common.cancel')} onPress={closeMenu} />
+    </Sheet>
+  );
+}
