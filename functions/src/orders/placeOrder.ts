@@ -5,9 +5,13 @@ import { FOUNDATION_SETTINGS_PATH } from '../../../src/features/foundation/found
 import { bookSchema } from '../../../src/features/library/book';
 import { createOffer } from '../../../src/features/orders/offer';
 import type { PlaceOrderInput } from '../../../src/features/orders/orderCallables';
+import {
+  assertAvailable,
+  assertOfferUnchanged,
+  assertVerifiedEmail,
+} from '../../../src/features/orders/orderChecks';
 import { firestore, parseDocument } from '../common/database';
 import { queueMail } from '../mail/queueMail';
-import { assertAvailable, assertOfferUnchanged } from './assertOrderable';
 import { buildOrderDocument, ORDER_COUNTER_PATH } from './orderDocument';
 import { buildContractMail, buildOrderNoticeMail } from './orderMails';
 import { parseSellerSettings } from './parseSellerSettings';
@@ -96,9 +100,7 @@ export async function placeOrder(
   input: PlaceOrderInput,
   buyer: CurrentUser,
 ): Promise<{ orderNumber: string }> {
-  if (!buyer.isEmailVerified) {
-    throw new AppError('orderNeedsVerifiedEmail', `user ${buyer.id} has an unverified address`);
-  }
+  assertVerifiedEmail(buyer);
   const orderNumber = await firestore.runTransaction((transaction) =>
     createOrder(transaction, input, buyer),
   );

@@ -10,13 +10,12 @@ const sectionSchema = z.object({ id: z.string(), heading: z.string(), text: z.st
 /** The plain text that a buyer accepts. The app, the order and the e-mail all hold this value. */
 export const contractSchema = z.object({
   version: z.int(),
-  parts: z.array(z.object({ title: z.string(), sections: z.array(sectionSchema) })),
+  parts: z.array(z.object({ id: z.string(), title: z.string(), sections: z.array(sectionSchema) })),
   /** The label of the box that the buyer ticks. */
   acceptance: z.string(),
 });
 
 export type Contract = z.infer<typeof contractSchema>;
-export type ContractPart = Contract['parts'][number];
 
 const PART_SECTIONS = [
   {
@@ -69,6 +68,7 @@ export function buildContract({ offer, details, email, language }: ContractFacts
   return {
     version: offer.contractVersion,
     parts: PART_SECTIONS.map(({ partId, sectionIds }) => ({
+      id: partId,
       title: t(`orders.contract.titles.${partId}`),
       sections: sectionIds.map((id) => ({
         id,

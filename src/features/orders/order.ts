@@ -34,7 +34,7 @@ export const orderSchema = z.object({
 
 export type Order = z.infer<typeof orderSchema>;
 
-/** Staff confirm an order once it is paid. A buyer who has withdrawn owes nothing. */
-export function isPaymentDue(order: Order): boolean {
-  return order.status === 'received' && order.withdrawal === null;
+/** The app does not know whether an order is paid, so it shows how to pay until dispatch. */
+export function mayAwaitPayment({ status, withdrawal }: Order): boolean {
+  return (status === 'received' || status === 'confirmed') && withdrawal === null;
 }

@@ -3,6 +3,7 @@ import type { Order } from './order';
 import { getSellerDate } from './sellerDate';
 
 const WITHDRAWAL_DAY_COUNT = 14;
+const REFUND_DAY_COUNT = 14;
 
 type WithdrawalFacts = Pick<Order, 'status' | 'statusTimes'>;
 
@@ -11,6 +12,11 @@ export function getWithdrawalDeadline({ statusTimes }: WithdrawalFacts): string 
   return statusTimes.delivered === undefined
     ? null
     : addDays(getSellerDate(statusTimes.delivered), WITHDRAWAL_DAY_COUNT);
+}
+
+/** The last `YYYY-MM-DD` date for refunding an order whose notice was sent at `sentAt`. */
+export function getRefundDeadline(sentAt: number): string {
+  return addDays(getSellerDate(sentAt), REFUND_DAY_COUNT);
 }
 
 export type WithdrawalBlocker = 'orderCancelled' | 'withdrawalPeriodEnded';

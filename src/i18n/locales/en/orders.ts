@@ -19,7 +19,7 @@ export const orders: typeof tr.orders = {
     shipped: 'Shipped',
     delivered: 'Delivered',
     cancelled: 'Cancelled',
-    trackingCode: 'Tracking no {{trackingCode}}',
+    trackingCode: 'Tracking no',
     pendingStep: '{{step}}: not yet',
   },
   store: {
@@ -45,13 +45,11 @@ export const orders: typeof tr.orders = {
     title: 'Seller',
     contact: 'Contact the seller',
     registrationNumber: 'MERSİS / tax no: {{registrationNumber}}',
-    call: 'Call',
-    write: 'Send an e-mail',
     missing: 'The foundation has not entered its contact details yet.',
   },
   form: {
     title: 'Order details',
-    quantity: 'Quantity',
+    quantity: 'Quantity {{quantity}}',
     decreaseQuantity: 'Decrease quantity',
     increaseQuantity: 'Increase quantity',
     fullName: 'Full name',
@@ -81,7 +79,6 @@ export const orders: typeof tr.orders = {
     reference: 'Order no',
     nextStep: 'We will tell you when the foundation confirms your order.',
     seeContract: 'The payment details are in your contract.',
-    details: 'Payment details',
   },
   list: {
     title: 'My orders',
@@ -114,10 +111,10 @@ export const orders: typeof tr.orders = {
   staff: {
     title: 'Orders',
     search: 'Search by order number',
-    withdrawals: 'Withdrawal notices',
+    withdrawals: 'Withdrawals',
     emptyTitle: 'No orders in this list',
     emptyMessage: 'Choose another status, or search by order number.',
-    forbiddenTitle: 'For staff only',
+    erasedBuyer: 'Deleted account',
     buyerDeleted:
       'The buyer deleted their account. The delivery details are removed when the order ends.',
     withdrawalReceived: 'The buyer has withdrawn',

@@ -1,9 +1,16 @@
-import { AppError } from '../../../src/features/common/appError';
-import type { FoundationSettings } from '../../../src/features/foundation/foundationSettings';
-import type { PaidBook } from '../../../src/features/library/book';
-import { formatPrice } from '../../../src/features/orders/money';
-import { findOrderBlocker, isSameOffer, type Offer } from '../../../src/features/orders/offer';
-import type { PlaceOrderInput } from '../../../src/features/orders/orderCallables';
+import type { CurrentUser } from '../account/userProfile';
+import { AppError } from '../common/appError';
+import type { FoundationSettings } from '../foundation/foundationSettings';
+import type { PaidBook } from '../library/book';
+import { formatPrice } from './money';
+import { findOrderBlocker, isSameOffer, type Offer } from './offer';
+import type { PlaceOrderInput } from './orderCallables';
+
+export function assertVerifiedEmail(buyer: CurrentUser): void {
+  if (!buyer.isEmailVerified) {
+    throw new AppError('orderNeedsVerifiedEmail', `user ${buyer.id} has an unverified address`);
+  }
+}
 
 export function assertAvailable(
   book: PaidBook,

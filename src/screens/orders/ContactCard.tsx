@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/layout';
+
+interface ContactCardProps {
+  name: string;
+  lines: (string | null)[];
+  phone: string | null;
+  email: string | null;
+}
+
+/** A name and address, with rows that call or write to it. */
+export function ContactCard({ name, lines, phone, email }: ContactCardProps): ReactElement {
+  const { t } = useTranslation();
+  // Rejects on a device with no dialler or mail app.
+  const linkOpening = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
+  return (
+    <>
+      <Card hasRows>
+        <Column style={styles.address}>
+          <Text selectable variant="bodyStrong">
+            {name}
+          </Text>
+          <Text selectable color="secondaryText">
+            {lines.filter(Boolean).join('\n')}
+          </Text>
+        </Column>
+        {!!phone && (
+          <ListRow icon={Phone} title={phone} onPress={() => linkOpening.mutate(`tel:${phone}`)} />
+        )}
+        {!!email && (
+          <ListRow
+            icon={Mail}
+            title={email}
+            onPress={() => linkOpening.mutate(`mailto:${email}`)}
+          />
+        )}
+      </Card>
+      {linkOpening.isError && <Banner tone="error" message={t('errors.contactAppUnavailable')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { gap: spacing.xs, paddingVertical: spacing.md, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Text } from '../../components/Text';
+import type { Order } from '../../features/orders/order';
+import { useFormatPrice } from '../../hooks/orders/useFormatPrice';
+import { useFoundationSettings } from '../../hooks/useFoundationSettings';
+
+/** Shows the current instructions: the account in an older contract may have been closed. */
+export function PaymentCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const formatPrice = useFormatPrice();
+  const { data: settings } = useFoundationSettings();
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        {t('orders.payment.title')}
+      </Text>
+      <Text selectable>{settings?.paymentInstructions || t('orders.payment.seeContract')}</Text>
+      <DetailRow label={t('orders.payment.amount')} value={formatPrice(order.totalTry)} />
+      <DetailRow label={t('orders.payment.reference')} value={order.number} />
+    </Card>
+  );
+}
