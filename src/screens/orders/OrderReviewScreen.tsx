@@ -29,9 +29,11 @@ export function OrderReviewScreen({ route, navigation }: ScreenProps<'OrderRevie
   // Drops the book, the form and this screen, so that going back cannot order again.
   useEffect(() => {
     if (isPlaced) {
-      navigation.dispatch(({ routes }) =>
+      navigation.dispatch((state) =>
         CommonActions.reset({
-          routes: [...routes.slice(0, 1), { name: 'OrderConfirmation', params: { orderId } }],
+          ...state,
+          index: 1,
+          routes: [...state.routes.slice(0, 1), { name: 'OrderConfirmation', params: { orderId } }],
         }),
       );
     }
