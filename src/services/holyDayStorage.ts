@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { holyDaySchema, type HolyDay } from '../features/holyDays/holyDay';
-import type { DeviceStorage, StorageEntry } from './deviceStorage';
+import { addUpdateTime, type DeviceStorage, type StorageEntry } from './deviceStorage';
 
 export const holyDaysEntry: StorageEntry<HolyDay[]> = {
   key: 'holyDays',
@@ -10,6 +10,5 @@ export const holyDaysEntry: StorageEntry<HolyDay[]> = {
 
 /** The active days that `useUpcomingHolyDays` last saved, in order of date. Some can be past. */
 export function readSavedHolyDays(storage: DeviceStorage): HolyDay[] {
-  const schema = z.object({ data: holyDaysEntry.schema, updatedAt: z.number() });
-  return storage.read({ ...holyDaysEntry, schema })?.data ?? [];
+  return storage.read(addUpdateTime(holyDaysEntry))?.data ?? [];
 }

@@ -16,3 +16,8 @@ export const useCityStore = createPersistedStore(
 export function chooseCity(city: City): void {
   useCityStore.setState({ city, syncedUserId: null });
 }
+
+/** Sets a city that the user's profile already has. */
+export function setSyncedCity(city: City, userId: string): void {
+  useCityStore.setState({ city, syncedUserId: userId });
+}

@@ -1,4 +1,8 @@
-// Owner: prayer
-export function NextHolyDayCard(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useUpcomingHolyDays } from '../../hooks/holyDays/useUpcomingHolyDays';
+import { HolyDayCard } from './HolyDayCard';
+
+export function NextHolyDayCard(): ReactElement | null {
+  const holyDay = useUpcomingHolyDays().data?.[0];
+  return holyDay ? <HolyDayCard holyDay={holyDay} isCompact /> : null;
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../common/dates';
 import { PRAYER_NAMES, type PrayerDay, type PrayerName } from './prayerDay';
 
 export interface PrayerTime {
@@ -20,8 +21,11 @@ export function findCurrentDay(days: PrayerDay[], now: number): PrayerDay | unde
 
 /** The first time after `now`, which can be yesterday's night or tomorrow's imsak. */
 export function findNextPrayer(days: PrayerDay[], now: number): PrayerTime | undefined {
-  const unfinishedDays = days.filter((day) => day.instants.night > now);
-  return listPrayerTimes(unfinishedDays.slice(0, 1)).find((time) => time.instant > now);
+  // A later day would mean that a month between is missing, and would give a wrong time.
+  const day = days.find(
+    ({ instants, startsAt }) => instants.night > now && startsAt < now + DAY_MS,
+  );
+  return day && listPrayerTimes([day]).find((time) => time.instant > now);
 }
 
 /** The time in effect before `nextPrayer`. Without a next time, the last saved night has begun. */

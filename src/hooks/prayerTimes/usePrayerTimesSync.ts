@@ -1,2 +1,10 @@
-// Owner: prayer
-export function usePrayerTimesSync(): void {}
+import { useUpcomingHolyDays } from '../holyDays/useUpcomingHolyDays';
+import { usePrayerDaysTopUp } from './usePrayerDaysTopUp';
+import { useProfileCitySync } from './useProfileCitySync';
+
+/** Keeps the city, its times and the holy days on the device, for offline use and reminders. */
+export function usePrayerTimesSync(): void {
+  useProfileCitySync();
+  usePrayerDaysTopUp();
+  useUpcomingHolyDays();
+}
