@@ -1,17 +1,17 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone';
 import utc from 'dayjs/plugin/utc';
+import { withTimeout } from '../../../src/features/common/withTimeout';
 import { describeEvent } from '../../../src/features/notifications/notificationContent';
-import { notificationEventSchema } from '../../../src/features/notifications/notificationRecord';
+import { notificationRecordSchema } from '../../../src/features/notifications/notificationRecord';
 import {
   isNotificationAllowed,
   notificationPrefsSchema,
 } from '../../../src/features/notifications/notificationSettings';
 import type { PushSender } from '../../../src/features/notifications/pushService';
-import { withTimeout } from '../../../src/features/common/withTimeout';
 import { getTranslator } from '../../../src/i18n/locales/translate';
-import { firestore } from '../common/database';
-import type { DeliveryQueue } from '../delivery/deliveryQueue';
+import { firestore, parseDocument } from '../common/database';
+import type { DeliveryJob, DeliveryQueue } from '../delivery/deliveryQueue';
 
 dayjs.extend(utc);
 dayjs.extend(timezone);
@@ -19,33 +19,37 @@ dayjs.extend(timezone);
 export const PUSH_COLLECTION_NAME = 'pushQueue';
 const PUSH_TIMEOUT_MS = 20_000;
 
-/** A push that has no vendor or token, or that the user's settings forbid, is dropped. */
+/** Sends nothing if the user has no token, has read the record, or forbids it at `now`. */
+async function sendPush(pushSender: PushSender, job: DeliveryJob, now: number): Promise<void> {
+  const [recordSnapshot, prefsSnapshot] = await Promise.all([
+    firestore.doc(`notifications/${job.id}`).get(),
+    firestore.doc(`notificationPrefs/${job.userId}`).get(),
+  ]);
+  if (!recordSnapshot.exists || !prefsSnapshot.exists) {
+    return;
+  }
+  const { id, userId, event, isRead } = parseDocument(recordSnapshot, notificationRecordSchema);
+  const prefs = parseDocument(prefsSnapshot, notificationPrefsSchema);
+  const timeOfDay = dayjs(now).tz(prefs.timezone).format('HH:mm');
+  if (isRead || !prefs.pushToken || !isNotificationAllowed(prefs, event.type, timeOfDay)) {
+    return;
+  }
+  const payload = {
+    ...describeEvent(event, getTranslator(prefs.language)),
+    notificationId: id,
+    pushToken: prefs.pushToken,
+  };
+  await withTimeout(pushSender.send(userId, event.type, payload), PUSH_TIMEOUT_MS);
+}
+
+/** Without a vendor, each job is deleted unsent. */
 export function createPushQueue(pushSender: PushSender | null): DeliveryQueue {
   return {
     collectionName: PUSH_COLLECTION_NAME,
-    async deliver({ id, userId, payload }, now) {
-      if (!pushSender) {
-        return;
+    async deliver(job, now) {
+      if (pushSender) {
+        await sendPush(pushSender, job, now);
       }
-      const snapshot = await firestore.doc(`notificationPrefs/${userId}`).get();
-      const prefs = notificationPrefsSchema.optional().parse(snapshot.data());
-      if (!prefs?.pushToken) {
-        return;
-      }
-      const event = notificationEventSchema.parse(payload);
-      const timeOfDay = dayjs(now).tz(prefs.timezone).format('HH:mm');
-      if (!isNotificationAllowed(prefs, event.type, timeOfDay)) {
-        return;
-      }
-      const content = describeEvent(event, getTranslator(prefs.language));
-      await withTimeout(
-        pushSender.send(prefs.userId, event.type, {
-          ...content,
-          notificationId: id,
-          pushToken: prefs.pushToken,
-        }),
-        PUSH_TIMEOUT_MS,
-      );
     },
   };
 }

@@ -21,5 +21,6 @@ export function queueNotification(
     isRead: false,
     createdAt: FieldValue.serverTimestamp(),
   });
-  enqueueJob(writer, PUSH_COLLECTION_NAME, { id, userId, payload: event });
+  // The job has the record's id and reads the record, so the event is stored once.
+  enqueueJob(writer, PUSH_COLLECTION_NAME, { id, userId, payload: {} });
 }
