@@ -21,7 +21,7 @@ interface ContactCardProps {
 /** A name and address, with rows that call or write to it. */
 export function ContactCard({ name, lines, phone, email }: ContactCardProps): ReactElement {
   const { t } = useTranslation();
-  // Rejects on a device with no dialler or mail app.
+  // A failure is a banner, not `useOpenLink`'s toast, which an open sheet would cover.
   const linkOpening = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
   return (
     <>
@@ -45,7 +45,7 @@ export function ContactCard({ name, lines, phone, email }: ContactCardProps): Re
           />
         )}
       </Card>
-      {linkOpening.isError && <Banner tone="error" message={t('errors.contactAppUnavailable')} />}
+      {linkOpening.isError && <Banner tone="error" message={t('errors.linkNotOpened')} />}
     </>
   );
 }

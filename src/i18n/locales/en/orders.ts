@@ -198,5 +198,4 @@ export const ordersErrors: typeof tr.ordersErrors = {
   orderCancelled: 'This order has been cancelled.',
   withdrawalPeriodEnded:
     'The 14-day withdrawal period has ended. Contact the seller if something is wrong.',
-  contactAppUnavailable: 'No suitable app could be opened on this device.',
 };

@@ -195,5 +195,4 @@ export const ordersErrors = {
   illegalOrderTransition: 'Siparişin şimdiki durumunda bu adım uygulanamaz.',
   orderCancelled: 'Bu sipariş iptal edilmiş.',
   withdrawalPeriodEnded: '14 günlük cayma süresi doldu. Bir sorun varsa satıcıya ulaşın.',
-  contactAppUnavailable: 'Bu cihazda uygun bir uygulama açılamadı.',
 };
