@@ -28,6 +28,7 @@ export const LIBRARIES_BY_LICENCE: Record<string, string[]> = {
     '@shopify/flash-list',
     '@tanstack/react-query',
     'dayjs',
+    'escape-html',
     'i18next',
     'react',
     'react-hook-form',
