@@ -20,8 +20,13 @@ async function downloadWithLimits(
   const abort = (): void => controller.abort();
   let stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
   let isTooLarge = false;
+  let isSettled = false;
 
   function handleProgress(receivedBytes: number): void {
+    // A native progress event can arrive after the transfer has ended.
+    if (isSettled) {
+      return;
+    }
     clearTimeout(stallTimer);
     stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
     isTooLarge = receivedBytes > MAX_BOOK_FILE_BYTES;
@@ -40,6 +45,7 @@ async function downloadWithLimits(
       ? new AppError('bookFileTooLarge', `${url} is over ${MAX_BOOK_FILE_BYTES} bytes`)
       : new AppError('downloadInterrupted', `GET ${url} failed: ${String(error)}`);
   } finally {
+    isSettled = true;
     clearTimeout(stallTimer);
     signal.removeEventListener('abort', abort);
   }

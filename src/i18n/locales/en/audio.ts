@@ -1,6 +1,28 @@
-// Owner: library
 import type * as tr from '../tr/audio';
 
-export const audio: typeof tr.audio = {};
+export const audio: typeof tr.audio = {
+  emptyTitle: 'No recordings yet',
+  emptyMessage: 'The foundation’s recordings will appear here as they are added.',
+  browseBooks: 'Browse the books',
+  play: 'Play',
+  pause: 'Pause',
+  replay: 'Play from the start',
+  close: 'Close the player',
+  openPlayer: 'Open the player: {{title}}',
+  recordLabel: '{{action}}: {{title}}, {{speaker}}, {{duration}}',
+  seek: 'Position in the recording',
+  skipBackward: 'Back {{seconds}} seconds',
+  skipForward: 'Forward {{seconds}} seconds',
+  statuses: {
+    loading: 'Loading…',
+    playing: 'Playing',
+    paused: 'Paused',
+    ended: 'Finished',
+    failed: 'Could not play',
+  },
+};
 
-export const audioErrors: typeof tr.audioErrors = {};
+export const audioErrors: typeof tr.audioErrors = {
+  playbackFailed:
+    'The recording could not be played. The connection was lost, or its file is missing.',
+};

@@ -1,4 +1,25 @@
-// Owner: library
-export const audio = {};
+export const audio = {
+  emptyTitle: 'Henüz sesli kayıt yok',
+  emptyMessage: 'Vakfın ses kayıtları eklendikçe burada görünecek.',
+  browseBooks: 'Kitaplara göz at',
+  play: 'Dinle',
+  pause: 'Duraklat',
+  replay: 'Baştan dinle',
+  close: 'Oynatıcıyı kapat',
+  openPlayer: 'Oynatıcıyı aç: {{title}}',
+  recordLabel: '{{action}}: {{title}}, {{speaker}}, {{duration}}',
+  seek: 'Kayıttaki yeriniz',
+  skipBackward: '{{seconds}} saniye geri',
+  skipForward: '{{seconds}} saniye ileri',
+  statuses: {
+    loading: 'Yükleniyor…',
+    playing: 'Çalıyor',
+    paused: 'Duraklatıldı',
+    ended: 'Sona erdi',
+    failed: 'Kayıt açılamadı',
+  },
+};
 
-export const audioErrors = {};
+export const audioErrors = {
+  playbackFailed: 'Kayıt açılamadı. Bağlantı kesilmiş ya da dosya sunucudan kaldırılmış olabilir.',
+};
