@@ -61,7 +61,7 @@ export function findClosest(
   return !node || (isTag(node) && isMatch(node)) ? node : findClosest(node.parent, isMatch);
 }
 
-export function isBlock(node: AnyNode | null): node is Element {
+export function isBlock(node: AnyNode | null): boolean {
   return (
     !!node && isTag(node) && [BLOCK_TAGS, SECTIONING_TAGS].some((tags) => tags.includes(node.name))
   );

@@ -1,7 +1,7 @@
 import { render } from 'dom-serializer';
 import { Element, Text } from 'domhandler';
 import { replaceElement } from 'domutils';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { isRemote, resolveHref, type Archive } from './archive';
 import { findElement, findElements, getLabel, type SpineDocument } from './dom';
 
@@ -13,7 +13,7 @@ const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 export type Warn = (message: string) => void;
 
 // Black line art on a transparent ground would vanish in the dark theme.
-function loadImage(bytes: Uint8Array): sharp.Sharp {
+function loadImage(bytes: Uint8Array): Sharp {
   return sharp(bytes).autoOrient().flatten({ background: 'white' });
 }
 
