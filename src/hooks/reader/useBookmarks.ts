@@ -1,6 +1,7 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { z } from 'zod';
+import { AppError } from '../../features/common/appError';
 import type { BookLocation } from '../../features/reader/bookFile';
 import { bookmarkSchema, getBookmarkId, type Bookmark } from '../../features/reader/bookmark';
 import { compareLocations, locatePosition } from '../../features/reader/position';
@@ -9,6 +10,7 @@ import { getUserKey } from '../../services/deviceStorage';
 import {
   createBookmark,
   deleteBookmark,
+  MAX_BOOKMARK_COUNT,
   subscribeToBookmarks,
 } from '../../services/firebase/bookmarks';
 import {
@@ -75,25 +77,28 @@ export function useBookmarks(
   return { ...bookmarks, data };
 }
 
-interface BookmarkChange {
-  action: 'create' | 'delete';
-  bookmark: Bookmark;
-}
-
-export function useChangeBookmark(
+export function useCreateBookmark(
   userId: string | null,
-): UseMutationResult<void, Error, BookmarkChange> {
+  bookmarkCount: number,
+): UseMutationResult<void, Error, Bookmark> {
   const { firebase, storage } = useServices();
   return useMutation({
-    mutationFn: ({ action, bookmark }: BookmarkChange) => {
-      if (action === 'create') {
-        return userId
-          ? createBookmark(firebase, userId, bookmark)
-          : createGuestBookmark(storage, bookmark);
+    mutationFn: (bookmark: Bookmark) => {
+      if (bookmarkCount >= MAX_BOOKMARK_COUNT) {
+        const message = `book ${bookmark.bookId} already has ${bookmarkCount} bookmarks`;
+        throw new AppError('tooManyBookmarks', message, { max: MAX_BOOKMARK_COUNT });
       }
       return userId
-        ? deleteBookmark(firebase, userId, bookmark)
-        : deleteGuestBookmark(storage, bookmark);
+        ? createBookmark(firebase, userId, bookmark)
+        : createGuestBookmark(storage, bookmark);
     },
+  });
+}
+
+export function useDeleteBookmark(userId: string | null): UseMutationResult<void, Error, Bookmark> {
+  const { firebase, storage } = useServices();
+  return useMutation({
+    mutationFn: (bookmark: Bookmark) =>
+      userId ? deleteBookmark(firebase, userId, bookmark) : deleteGuestBookmark(storage, bookmark),
   });
 }

@@ -10,7 +10,7 @@ export const reader: typeof tr.reader = {
   position: 'Position in the book',
   returnTo: 'Back to {{percent}}%',
   note: 'Note',
-  numberedNote: 'Note {{label}}',
+  numberedNote: 'Note {{number}}',
   continueReading: 'Continue where you left off',
   percentRead: '{{percent}}% read',
   contents: {
@@ -29,7 +29,6 @@ export const reader: typeof tr.reader = {
   },
   search: {
     title: 'Search this book',
-    field: 'Word or phrase',
     hintTitle: 'What are you looking for?',
     hintMessage: 'Type at least two letters. Capitals and accents make no difference.',
     resultCount_one: '{{count}} result',

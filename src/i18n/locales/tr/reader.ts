@@ -8,7 +8,7 @@ export const reader = {
   position: 'Kitaptaki yeriniz',
   returnTo: 'Geri dön · %{{percent}}',
   note: 'Dipnot',
-  numberedNote: 'Dipnot {{label}}',
+  numberedNote: 'Dipnot {{number}}',
   continueReading: 'Kaldığınız yerden devam edin',
   percentRead: '%{{percent}} okundu',
   contents: {
@@ -27,7 +27,6 @@ export const reader = {
   },
   search: {
     title: 'Kitapta ara',
-    field: 'Kelime ya da ifade',
     hintTitle: 'Ne arıyorsunuz?',
     hintMessage: 'En az iki harf yazın. Büyük-küçük harf ve şapka işareti fark etmez.',
     resultCount_one: '{{count}} sonuç',

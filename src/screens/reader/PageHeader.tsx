@@ -1,0 +1,76 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { PageBookmark } from '../../hooks/reader/usePageBookmark';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../theme/layout';
+
+interface PageHeaderProps {
+  title: string;
+  hasControls: boolean;
+  pageBookmark: PageBookmark;
+  onShowControls: () => void;
+  onSearch: () => void;
+}
+
+/** The running title, which the top controls replace at the same height. */
+export function PageHeader({
+  title,
+  hasControls,
+  pageBookmark,
+  onShowControls,
+  onSearch,
+}: PageHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { isBookmarked, canToggle, toggleBookmark } = pageBookmark;
+
+  return (
+    <View style={styles.header}>
+      {hasControls ? (
+        <ScreenHeader title={title}>
+          <IconButton icon={Search} label={t('reader.search.title')} onPress={onSearch} />
+          <IconButton
+            icon={Bookmark}
+            label={t(isBookmarked ? 'reader.bookmarks.remove' : 'reader.bookmarks.add')}
+            isFilled={isBookmarked}
+            isDisabled={!canToggle}
+            onPress={toggleBookmark}
+          />
+        </ScreenHeader>
+      ) : (
+        <>
+          <Touchable
+            aria-label={t('reader.showControls', { title })}
+            onPress={onShowControls}
+            style={styles.title}
+          >
+            <Text variant="caption" color="secondaryText" align="center" numberOfLines={1}>
+              {title}
+            </Text>
+          </Touchable>
+          {isBookmarked && (
+            <View accessible role="img" aria-label={t('reader.bookmarks.onPage')} style={styles.mark}>
+              <Icon glyph={Bookmark} isFilled />
+            </View>
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    height: MIN_TOUCH_SIZE + 2 * spacing.md,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  title: { flex: 1, justifyContent: 'center', paddingHorizontal: MIN_TOUCH_SIZE },
+  mark: { position: 'absolute', right: SCREEN_MARGIN, width: MIN_TOUCH_SIZE, alignItems: 'center' },
+});
