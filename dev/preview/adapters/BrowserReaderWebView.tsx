@@ -2,7 +2,11 @@ import { useEffect, useRef, type ReactElement, type SyntheticEvent } from 'react
 import type { ReaderWebViewProps } from '../../../src/services/readerWebView';
 
 /** An iframe with the same bridge as react-native-webview's. */
-export function BrowserReaderWebView({ html, onLoad, onMessage }: ReaderWebViewProps): ReactElement {
+export function BrowserReaderWebView({
+  html,
+  onLoad,
+  onMessage,
+}: ReaderWebViewProps): ReactElement {
   const onMessageRef = useRef(onMessage);
   useEffect(() => {
     onMessageRef.current = onMessage;

@@ -11,8 +11,7 @@ export interface JumpHistory {
 }
 
 export type JumpHistoryAction =
-  | { type: 'jump' | 'slide'; origin: BookLocation }
-  | { type: 'turn' | 'return' };
+  { type: 'jump' | 'slide'; origin: BookLocation } | { type: 'turn' | 'return' };
 
 export const EMPTY_JUMP_HISTORY: JumpHistory = { origins: [], turnCount: 0, isSliding: false };
 

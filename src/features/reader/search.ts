@@ -30,7 +30,10 @@ export function isSearchable(query: string): boolean {
 
 /** Matches the query's words in order, across any run of spaces and line breaks. */
 function createPattern(query: string): RegExp {
-  const escapedQuery = collapseWhitespace(foldForSearch(query)).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  const escapedQuery = collapseWhitespace(foldForSearch(query)).replace(
+    /[\\^$.*+?()[\]{}|]/g,
+    '\\$&',
+  );
   return new RegExp(escapedQuery.replace(/ /g, '\\s+'), 'g');
 }
 

@@ -16,7 +16,11 @@ export function useBookSearch(
   isEnabled: boolean,
 ): ListQueryState<SearchResult> {
   const { fileStore } = useServices();
-  const { data: searchIndex, error, refetch } = useQuery({
+  const {
+    data: searchIndex,
+    error,
+    refetch,
+  } = useQuery({
     ...BOOK_QUERY_OPTIONS,
     queryKey: ['bookSearchIndex', download.localPath],
     queryFn: async () => createSearchIndex(await readChapterTexts(fileStore, download)),

@@ -44,7 +44,11 @@ function useStoredBookmarks(bookId: string, userId: string | null): QueryState<B
       ? (observer) => subscribeToBookmarks(firebase, { userId, bookId }, observer)
       : null,
     savedEntry: userId
-      ? { key: getUserKey(userId, `bookmarks/${bookId}`), version: 1, schema: z.array(bookmarkSchema) }
+      ? {
+          key: getUserKey(userId, `bookmarks/${bookId}`),
+          version: 1,
+          schema: z.array(bookmarkSchema),
+        }
       : undefined,
   });
   return userId ? accountBookmarks : { ...accountBookmarks, data: guestBookmarks, error: null };

@@ -42,7 +42,8 @@ export function usePageBookmark({
 
   return {
     isBookmarked: bookmark !== undefined,
-    canToggle: page !== null && !isEndPage(manifest, page) && !mutations.some(({ isPending }) => isPending),
+    canToggle:
+      page !== null && !isEndPage(manifest, page) && !mutations.some(({ isPending }) => isPending),
     toggleBookmark,
     error: creation.error ?? deletion.error,
     clearError: () => mutations.forEach((mutation) => mutation.isError && mutation.reset()),

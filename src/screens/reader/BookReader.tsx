@@ -81,7 +81,11 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
           <EndPage book={book.download.book} onRestart={() => jumpTo(START_LOCATION)} />
         )}
       </View>
-      <PageFooter manifest={manifest} page={hasControls ? null : page} returnButton={returnButton} />
+      <PageFooter
+        manifest={manifest}
+        page={hasControls ? null : page}
+        returnButton={returnButton}
+      />
 
       <View style={styles.controls}>
         <View style={[styles.notices, !hasControls && { marginBottom: insets.bottom }]}>
@@ -116,7 +120,12 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
         onSelect={jumpTo}
         onClose={closeOverlay}
       />
-      <SearchPanel isOpen={overlay === 'search'} book={book} onSelect={jumpTo} onClose={closeOverlay} />
+      <SearchPanel
+        isOpen={overlay === 'search'}
+        book={book}
+        onSelect={jumpTo}
+        onClose={closeOverlay}
+      />
       <AppearanceSheet isOpen={overlay === 'appearance'} onClose={closeOverlay} />
       <NoteSheet note={note} onClose={() => setNote(null)} />
     </View>

@@ -11,9 +11,18 @@ interface BookTextProps extends TextProps {
 }
 
 /** A passage of the book outside the WebView. */
-export function BookText({ text, children = text, style, ...textProps }: BookTextProps): ReactElement {
+export function BookText({
+  text,
+  children = text,
+  style,
+  ...textProps
+}: BookTextProps): ReactElement {
   return (
-    <Text variant="serif" style={[style, STARTS_IN_ARABIC.test(text) && styles.arabic]} {...textProps}>
+    <Text
+      variant="serif"
+      style={[style, STARTS_IN_ARABIC.test(text) && styles.arabic]}
+      {...textProps}
+    >
       {children}
     </Text>
   );

@@ -1,5 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,7 +24,12 @@ interface BookmarkListProps {
   onSelect: (location: BookLocation) => void;
 }
 
-export function BookmarkList({ manifest, bookmarks, userId, onSelect }: BookmarkListProps): ReactElement {
+export function BookmarkList({
+  manifest,
+  bookmarks,
+  userId,
+  onSelect,
+}: BookmarkListProps): ReactElement {
   const { t } = useTranslation();
   const deletion = useDeleteBookmark(userId);
 
@@ -46,7 +51,7 @@ export function BookmarkList({ manifest, bookmarks, userId, onSelect }: Bookmark
             <BookText text={collapseWhitespace(bookmark.excerpt)} numberOfLines={2} />
           </Touchable>
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label={t('reader.bookmarks.remove')}
             color="secondaryText"
             background={null}

@@ -41,7 +41,10 @@ export function ContentsList({ manifest, location, onSelect }: ContentsListProps
       backgroundColor: isCurrent ? colors.brandTint : 'transparent',
     };
     return (
-      <Touchable onPress={() => onSelect({ chapterIndex, characterOffset })} style={[styles.row, rowStyle]}>
+      <Touchable
+        onPress={() => onSelect({ chapterIndex, characterOffset })}
+        style={[styles.row, rowStyle]}
+      >
         <Column isFlexible>
           <BookText text={title} numberOfLines={3} />
           {isCurrent && (

@@ -42,7 +42,12 @@ export function ContentsPanel({
       {segment === 'contents' ? (
         <ContentsList manifest={manifest} location={location} onSelect={onSelect} />
       ) : (
-        <BookmarkList manifest={manifest} bookmarks={bookmarks} userId={userId} onSelect={onSelect} />
+        <BookmarkList
+          manifest={manifest}
+          bookmarks={bookmarks}
+          userId={userId}
+          onSelect={onSelect}
+        />
       )}
     </ReaderPanel>
   );

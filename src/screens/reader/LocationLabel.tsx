@@ -15,7 +15,12 @@ export function PercentLabel({ manifest, location }: LocationLabelProps): ReactE
   const { t } = useTranslation();
   const value = getPercent(getFraction(manifest.chapterLengths, location));
   return (
-    <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3} style={styles.percent}>
+    <Text
+      variant="caption"
+      color="secondaryText"
+      maxFontSizeMultiplier={1.3}
+      style={styles.percent}
+    >
       {t('common.percent', { value })}
     </Text>
   );

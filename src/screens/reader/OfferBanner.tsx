@@ -17,7 +17,12 @@ interface OfferBannerProps {
   onDecline: () => void;
 }
 
-export function OfferBanner({ manifest, offer, onAccept, onDecline }: OfferBannerProps): ReactElement {
+export function OfferBanner({
+  manifest,
+  offer,
+  onAccept,
+  onDecline,
+}: OfferBannerProps): ReactElement {
   const { t } = useTranslation();
   // Without the book's text, a position from another version is approximate; a label needs no more.
   const location = locatePosition(offer.position, manifest, []);

@@ -55,7 +55,12 @@ export function PageHeader({
             </Text>
           </Touchable>
           {isBookmarked && (
-            <View accessible role="img" aria-label={t('reader.bookmarks.onPage')} style={styles.mark}>
+            <View
+              accessible
+              role="img"
+              aria-label={t('reader.bookmarks.onPage')}
+              style={styles.mark}
+            >
               <Icon glyph={Bookmark} isFilled />
             </View>
           )}

@@ -31,7 +31,11 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <View testID="reader" style={[styles.screen, { backgroundColor: theme.pageColor }]}>
         {download ? (
-          <DownloadedBook key={`${download.localPath}/${userId}`} download={download} userId={userId} />
+          <DownloadedBook
+            key={`${download.localPath}/${userId}`}
+            download={download}
+            userId={userId}
+          />
         ) : (
           <Screen header={<ScreenHeader title={t('common.tabs.Library')} />}>
             <BookDownloadPrompt bookId={bookId} />

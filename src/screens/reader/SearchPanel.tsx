@@ -40,7 +40,9 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
         <LocationLabel manifest={book.manifest} location={result.location} />
         <BookText text={result.matchedText}>
           {result.textBefore}
-          <NativeText style={{ backgroundColor: theme.highlightColor }}>{result.matchedText}</NativeText>
+          <NativeText style={{ backgroundColor: theme.highlightColor }}>
+            {result.matchedText}
+          </NativeText>
           {result.textAfter}
         </BookText>
       </Card>
@@ -67,7 +69,9 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
         header={
           count > 0 && (
             <Text aria-live="polite" variant="captionStrong" color="secondaryText">
-              {t(results.hasMore ? 'reader.search.firstResults' : 'reader.search.resultCount', { count })}
+              {t(results.hasMore ? 'reader.search.firstResults' : 'reader.search.resultCount', {
+                count,
+              })}
             </Text>
           )
         }

@@ -40,7 +40,11 @@ function waitForImage(image: HTMLImageElement): Promise<unknown> {
 
 /** Loads the fonts and images that `content` needs, each of which changes its layout. */
 export async function loadResources(content: HTMLElement): Promise<void> {
-  const styles = ['normal', '600', ...(content.querySelector('i, em, cite, .italic') ? ['italic'] : [])];
+  const styles = [
+    'normal',
+    '600',
+    ...(content.querySelector('i, em, cite, .italic') ? ['italic'] : []),
+  ];
   const characters = [...new Set(content.textContent)].join('');
   await Promise.all([
     ...styles.map((style) => document.fonts.load(`${style} 1em Literata, Amiri`, characters)),

@@ -69,7 +69,10 @@ body > main > button {
   column-gap: calc(2 * var(--page-margin));
   column-fill: auto;
   color: var(--text-color);
-  font: var(--font-size) / var(--line-height) Literata, Amiri, serif;
+  font:
+    var(--font-size) / var(--line-height) Literata,
+    Amiri,
+    serif;
   font-synthesis: weight;
   overflow-wrap: anywhere;
   orphans: 2;
