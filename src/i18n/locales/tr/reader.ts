@@ -18,12 +18,12 @@ export const reader = {
     current: 'Buradasınız',
   },
   bookmarks: {
-    title: 'Ayraçlar',
-    add: 'Ayraç koy',
-    remove: 'Ayracı kaldır',
-    onPage: 'Bu sayfada ayraç var',
-    emptyTitle: 'Henüz ayraç yok',
-    emptyMessage: 'Dönmek istediğiniz sayfada, üstteki ayraç simgesine dokunun.',
+    title: 'Yer imleri',
+    add: 'Yer imi ekle',
+    remove: 'Yer imini kaldır',
+    onPage: 'Bu sayfada yer imi var',
+    emptyTitle: 'Henüz yer imi yok',
+    emptyMessage: 'Dönmek istediğiniz sayfada, üstteki yer imi simgesine dokunun.',
   },
   search: {
     title: 'Kitapta ara',
@@ -53,5 +53,5 @@ export const reader = {
 };
 
 export const readerErrors = {
-  tooManyBookmarks: 'Bir kitaba en çok {{max}} ayraç koyabilirsiniz. Önce birini kaldırın.',
+  tooManyBookmarks: 'Bir kitaba en çok {{max}} yer imi ekleyebilirsiniz. Önce birini kaldırın.',
 };
