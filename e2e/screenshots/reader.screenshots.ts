@@ -1,5 +1,5 @@
 import { adminFirestore } from '../../dev/admin';
-import { runSeeds } from '../../dev/seed/allSeeds';
+import { runSeeds } from '../../dev/seed/seedContext';
 import { seedLibrary } from '../../dev/seed/library';
 import { buildProgress } from '../../dev/testing/buildPosition';
 import { testLogins } from '../../dev/testLogins';
