@@ -11,10 +11,10 @@ import { createStaffFunctions } from './staff/staffFunctions';
 export function createFunctions(dependencies: FunctionDependencies): object {
   return {
     ...createAccountFunctions(dependencies),
-    ...createHolyDaysFunctions(dependencies),
+    ...createHolyDaysFunctions(),
     ...createNotificationsFunctions(dependencies),
     ...createOrdersFunctions(dependencies),
-    ...createPrayerTimesFunctions(dependencies),
+    ...createPrayerTimesFunctions(),
     ...createReadingsFunctions(dependencies),
     ...createStaffFunctions(dependencies),
   };

@@ -6,6 +6,13 @@ export const shareDialog: ShareDialog = {
     await Share.open({ message, failOnCancel: false });
   },
   async sharePngImage(uri) {
-    await Share.open({ url: uri, type: 'image/png', failOnCancel: false });
+    // The library's file provider does not cover Android's external cache, its default location.
+    await Share.open({
+      url: uri,
+      type: 'image/png',
+      filename: 'rahle.png',
+      useInternalStorage: true,
+      failOnCancel: false,
+    });
   },
 };

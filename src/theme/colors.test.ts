@@ -1,4 +1,5 @@
 import { darkTheme, lightTheme } from './colors';
+import { readerThemes } from './readerThemes';
 
 function getLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((index) => {
@@ -26,6 +27,9 @@ const COLOR_PAIRS = [
 describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
+  ['light reader', readerThemes.light],
+  ['sepia reader', readerThemes.sepia],
+  ['dark reader', readerThemes.dark],
 ])('the %s theme', (_name, { colors }) => {
   it.each(COLOR_PAIRS)('gives %s on %s a contrast of at least 4.5', (textColor, surface) => {
     expect(getContrastRatio(colors[textColor], colors[surface])).toBeGreaterThanOrEqual(4.5);
