@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { FoundationSettings } from '../../features/foundation/foundationSettings';
 import { paidBookSchema, type PaidBook } from '../../features/library/book';
-import { subscribeToPaidBook, subscribeToPaidBooks } from '../../services/firebase/paidBooks';
+import { subscribeToBook, subscribeToCatalogue } from '../../services/firebase/books';
 import type { QueryState } from '../queryState';
 import { useFoundationSettings } from '../useFoundationSettings';
 import { useLiveList, type LiveListState } from '../useLiveList';
@@ -21,7 +21,12 @@ export function useCatalogue(): LiveListState<PaidBook> {
   const { firebase } = useServices();
   return useLiveList({
     queryKey: CATALOGUE_QUERY_KEY,
-    subscribe: (maxBookCount, observer) => subscribeToPaidBooks(firebase, maxBookCount, observer),
+    subscribe: (maxItemCount, observer) =>
+      subscribeToCatalogue(
+        firebase,
+        { kind: 'paid', schema: paidBookSchema, maxItemCount },
+        observer,
+      ),
     savedEntry: SAVED_CATALOGUE,
   });
 }
@@ -32,7 +37,11 @@ export function useListing(bookId: string): QueryState<Listing | null> {
   const settingsQuery = useFoundationSettings();
   const bookQuery = useLiveQuery<PaidBook | null>({
     queryKey: ['paidBook', bookId],
-    subscribe: (observer) => subscribeToPaidBook(firebase, bookId, observer),
+    subscribe: ({ onData, onError }) =>
+      subscribeToBook(firebase, bookId, {
+        onData: (book) => onData(book?.kind === 'paid' ? book : null),
+        onError,
+      }),
   });
   // The catalogue's copy shows at once, and offline.
   const catalogue = useQueryClient().getQueryData<PaidBook[]>(CATALOGUE_QUERY_KEY);

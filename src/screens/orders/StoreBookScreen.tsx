@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { BookCover } from '../../components/library/BookCover';
+import { BookHeading } from '../../components/library/BookHeading';
 import { StockBadge } from '../../components/orders/StockBadge';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -19,24 +19,12 @@ import { ListingLoader } from './ListingLoader';
 import { SaleTerms } from './SaleTerms';
 import { SellerCard } from './SellerCard';
 
-const COVER_WIDTH = 132;
-
 function BookSummary({ book }: { book: PaidBook }): ReactElement {
   const { t } = useTranslation();
   const formatPrice = useFormatPrice();
   return (
     <>
-      <Column align="center" gap="md">
-        <BookCover book={book} width={COVER_WIDTH} />
-        <Column>
-          <Text role="heading" variant="title" align="center">
-            {book.title}
-          </Text>
-          <Text color="secondaryText" align="center">
-            {book.author}
-          </Text>
-        </Column>
-      </Column>
+      <BookHeading book={book} />
       <Card>
         <Row isWrapping gap="sm" justify="space-between">
           <Column>
@@ -49,12 +37,12 @@ function BookSummary({ book }: { book: PaidBook }): ReactElement {
         </Row>
       </Card>
       {book.description !== '' && (
-        <>
-          <SectionTitle title={t('orders.store.about')} />
-          <Card>
-            <Text variant="serif">{book.description}</Text>
-          </Card>
-        </>
+        <Card>
+          <Text role="heading" variant="heading">
+            {t('library.about')}
+          </Text>
+          <Text color="secondaryText">{book.description}</Text>
+        </Card>
       )}
     </>
   );
@@ -64,7 +52,7 @@ export function StoreBookScreen({ route, navigation }: ScreenProps<'StoreBook'>)
   const { bookId } = route.params;
   const { t } = useTranslation();
   const runSignedIn = useSignedInAction();
-  const title = t('orders.store.bookTitle');
+  const title = t('library.detailTitle');
   const openOrderForm = (): void => runSignedIn(() => navigation.navigate('OrderForm', { bookId }));
 
   return (

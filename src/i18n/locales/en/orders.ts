@@ -29,11 +29,8 @@ export const orders: typeof tr.orders = {
     priceNote: 'Prices include VAT and delivery within Turkey.',
     emptyTitle: 'No books for sale',
     emptyMessage: 'The foundation’s publications appear here when they go on sale.',
-    bookTitle: 'Book',
     priceIncludes: 'VAT and delivery included',
-    about: 'About the book',
     order: 'Order',
-    notFoundTitle: 'Book not found',
   },
   terms: {
     title: 'Delivery and payment',

@@ -28,11 +28,8 @@ export const orders = {
     priceNote: 'Fiyatlara KDV ve Türkiye içi kargo dâhildir.',
     emptyTitle: 'Satışta kitap yok',
     emptyMessage: 'Vakfın yayınları satışa çıktığında burada görünür.',
-    bookTitle: 'Kitap',
     priceIncludes: 'KDV ve kargo dâhil',
-    about: 'Kitap hakkında',
     order: 'Sipariş ver',
-    notFoundTitle: 'Kitap bulunamadı',
   },
   terms: {
     title: 'Teslimat ve ödeme',
