@@ -107,6 +107,16 @@ test('the organiser lists the holders by full name', async ({ openDevice, t }) =
   await expect(device.page.getByText(user.displayName)).toBeVisible();
 });
 
+test('a double tap on "Close reading" only asks', async ({ openDevice, t }) => {
+  const device = await openDevice({ user: member, path: `/readings/${await storeReading()}` });
+  await pressInReadingMenu(device);
+
+  await getSheetButton(device, t('readings.menu.close')).dblclick();
+
+  await expect(getSheet(device)).toContainText(t('readings.menu.closeTitle'));
+  await expect(getSheetButton(device, t('readings.menu.close'))).toBeEnabled();
+});
+
 test('a user reports a reading', async ({ openDevice, t }) => {
   const readingId = await storeReading();
   const device = await openDevice({ user, path: `/readings/${readingId}` });

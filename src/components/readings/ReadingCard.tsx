@@ -22,9 +22,9 @@ function ReadingBadge({ reading }: { reading: GroupReading }): ReactElement | nu
   }
   const heldNumbers = user ? getHeldSectionNumbers(reading, user.id) : [];
   if (heldNumbers.length > 0) {
-    const label = t('readings.heldSections', {
-      count: heldNumbers.length,
-      numbers: heldNumbers.join(t('readings.sectionNumberSeparator')),
+    const label = t(heldNumbers.length === 1 ? 'readings.heldSection' : 'readings.heldSections', {
+      sectionNumber: heldNumbers.at(-1),
+      otherNumbers: heldNumbers.slice(0, -1).join(', '),
     });
     return <Badge tone="accent" label={label} />;
   }

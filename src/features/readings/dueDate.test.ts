@@ -18,6 +18,12 @@ describe('getRepeatedDueDate', () => {
     );
   });
 
+  it('never gives a past date', () => {
+    expect(getRepeatedDueDate({ createdAt, dueDate: '2026-12-31' }, '2027-01-30')).toBe(
+      '2027-01-30',
+    );
+  });
+
   it('gives no due date if the ended reading had none', () => {
     expect(getRepeatedDueDate({ createdAt, dueDate: null }, '2027-01-30')).toBeNull();
   });

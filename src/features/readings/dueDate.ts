@@ -14,10 +14,14 @@ export function isPastDate(dueDate: string | null, today: string): boolean {
   return dueDate !== null && dueDate < today;
 }
 
-/** The due date that gives a reading starting `today` as many days as `reading` had. */
+/** The due date that gives a reading starting `today` as many days as `reading` had; never past. */
 export function getRepeatedDueDate(
   { dueDate, createdAt }: Pick<GroupReading, 'dueDate' | 'createdAt'>,
   today: string,
 ): string | null {
-  return dueDate && addDays(today, countDaysBetween(getTurkeyDate(createdAt), dueDate));
+  if (dueDate === null) {
+    return null;
+  }
+  const dayCount = countDaysBetween(getTurkeyDate(createdAt), dueDate);
+  return addDays(today, Math.max(dayCount, 0));
 }

@@ -8,11 +8,11 @@ import { assigneeSchema } from '../../features/readings/readingContracts';
 
 interface AssigneeFormProps {
   isPending: boolean;
-  isDisabled: boolean;
   onSubmit: (name: string) => void;
+  onCancel: () => void;
 }
 
-export function AssigneeForm({ isPending, isDisabled, onSubmit }: AssigneeFormProps): ReactElement {
+export function AssigneeForm({ isPending, onSubmit, onCancel }: AssigneeFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(assigneeSchema), defaultValues: { name: '' } });
   const submitForm = (): void => void form.handleSubmit(({ name }) => onSubmit(name))();
@@ -33,9 +33,9 @@ export function AssigneeForm({ isPending, isDisabled, onSubmit }: AssigneeFormPr
       <Button
         label={t('readings.section.confirmAssign')}
         isLoading={isPending}
-        isDisabled={isDisabled}
         onPress={submitForm}
       />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
     </>
   );
 }

@@ -28,9 +28,7 @@ export function HeldSectionCard({
     <Card style={styles.card}>
       <Row isWrapping gap="sm" justify="space-between">
         <Column accessible>
-          <Text variant="heading">
-            {t('readings.heldSections', { count: 1, numbers: sectionNumber })}
-          </Text>
+          <Text variant="heading">{t('readings.heldSection', { sectionNumber })}</Text>
           <Text variant="caption" color="secondaryText">
             {t('readings.detail.pages', { firstPage, lastPage })}
           </Text>

@@ -11,7 +11,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import type { CurrentUser } from '../../features/account/userProfile';
 import type { GroupReading } from '../../features/readings/groupReading';
 import {
@@ -24,6 +23,7 @@ import {
   isOrganiser,
 } from '../../features/readings/readingPermissions';
 import { useCallable } from '../../hooks/useCallable';
+import { ConfirmationStep } from './ConfirmationStep';
 
 const CONTRACTS = { close: closeReadingContract, remove: removeReadingContract };
 
@@ -40,13 +40,13 @@ function Confirmation({ action, readingId, onClose }: ConfirmationProps): ReactE
   const mutation = useCallable(CONTRACTS[action]);
   return (
     <>
-      <Text color="secondaryText">{t(`readings.menu.${action}Message`)}</Text>
       <ErrorBanner error={mutation.error} />
-      <Button
-        variant="destructive"
-        label={t(`readings.menu.${action}`)}
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate({ readingId }, { onSuccess: onClose })}
+      <ConfirmationStep
+        message={t(`readings.menu.${action}Message`)}
+        confirmLabel={t(`readings.menu.${action}`)}
+        isPending={mutation.isPending}
+        onConfirm={() => mutation.mutate({ readingId }, { onSuccess: onClose })}
+        onCancel={onClose}
       />
     </>
   );
@@ -59,7 +59,6 @@ interface ReadingMenuProps {
   onClose: () => void;
 }
 
-/** A confirmation replaces the menu within the sheet, because iOS presents one at a time. */
 export function ReadingMenu({ isOpen, reading, user, onClose }: ReadingMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -124,7 +123,7 @@ export function ReadingMenu({ isOpen, reading, user, onClose }: ReadingMenuProps
           )}
         </Card>
       )}
-      <Button variant="secondary" label={t('common.cancel')} onPress={closeMenu} />
+      {!action && <Button variant="secondary" label={t('common.cancel')} onPress={closeMenu} />}
     </Sheet>
   );
 }

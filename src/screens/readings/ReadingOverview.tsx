@@ -18,6 +18,9 @@ import { useTurkeyDate } from '../../hooks/readings/useTurkeyDate';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import { spacing } from '../../theme/layout';
 
+// The header cuts a longer title off, so the card repeats it.
+const MAX_HEADER_TITLE_LENGTH = 26;
+
 const ENDED_BANNERS = {
   completed: { tone: 'brand', icon: CircleCheck },
   closed: { tone: 'neutral', icon: Lock },
@@ -52,6 +55,7 @@ export function ReadingOverview({ reading, user }: ReadingOverviewProps): ReactE
         />
       )}
       <Card background="controlBackground" style={styles.card}>
+        {title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="heading">{title}</Text>}
         {intention ? (
           <Text variant="serif" selectable>
             {intention}

@@ -49,12 +49,17 @@ export const SectionCell = memo(function SectionCell({
       onPress={() => onSelect(sectionNumber)}
       style={[styles.cell, { backgroundColor, borderColor }]}
     >
-      <Text variant="figure" color={cellColors.number} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="title" color={cellColors.number} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {sectionNumber}
       </Text>
       <Row style={styles.caption}>
         {state === 'finished' && <Icon glyph={Check} color={cellColors.caption} size={12} />}
-        <Text variant="label" color={cellColors.caption} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          style={styles.initials}
+          variant="label"
+          color={cellColors.caption}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {state === 'free' ? stateLabel : holderLabel}
         </Text>
       </Row>
@@ -73,4 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   caption: { minHeight: 16, gap: 2 },
+  // Keeps narrow pairs such as "İI" apart.
+  initials: { letterSpacing: 0.5 },
 });

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import type { CurrentUser } from '../../features/account/userProfile';
 import { isOrganiser } from '../../features/readings/readingPermissions';
 import type { Section } from '../../features/readings/section';
@@ -19,7 +16,7 @@ interface SectionFactsProps {
   user: CurrentUser;
 }
 
-/** The section's number and state, its place in the mushaf, and who reads it. */
+/** The section's surahs and pages, its due date and its holder. */
 export function SectionFacts({ detail, section, user }: SectionFactsProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
@@ -35,27 +32,16 @@ export function SectionFacts({ detail, section, user }: SectionFactsProps): Reac
   const holderLabel = isOwn ? t('readings.detail.you') : (fullName ?? initials);
 
   return (
-    <>
-      <Row isWrapping gap="sm" justify="space-between">
-        <Text role="heading" variant="largeTitle" color="brandText">
-          {t('readings.sectionTitle', { sectionNumber })}
-        </Text>
-        <Badge
-          tone={state === 'taken' ? 'accent' : 'brand'}
-          label={t(`readings.states.${state}`)}
+    <Card>
+      <DetailRow label={t('readings.section.surahs')} value={`${start} – ${end}`} />
+      <DetailRow label={t('readings.section.pages')} value={`${firstPage}–${lastPage}`} />
+      {reading.dueDate !== null && (
+        <DetailRow
+          label={t('readings.section.dueDate')}
+          value={formatDate(reading.dueDate, 'dayMonthWeekday')}
         />
-      </Row>
-      <Card>
-        <DetailRow label={t('readings.section.surahs')} value={`${start} – ${end}`} />
-        <DetailRow label={t('readings.section.pages')} value={`${firstPage}–${lastPage}`} />
-        {reading.dueDate !== null && (
-          <DetailRow
-            label={t('readings.section.dueDate')}
-            value={formatDate(reading.dueDate, 'dayMonthWeekday')}
-          />
-        )}
-        {!!holderLabel && <DetailRow label={t('readings.section.holder')} value={holderLabel} />}
-      </Card>
-    </>
+      )}
+      {!!holderLabel && <DetailRow label={t('readings.section.holder')} value={holderLabel} />}
+    </Card>
   );
 }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner, OfflineBanner } from '../../components/Banner';
+import { Badge } from '../../components/Badge';
+import { ErrorBanner, OfflineBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { CurrentUser } from '../../features/account/userProfile';
 import {
@@ -18,7 +20,9 @@ import type { ReadingDetail } from '../../hooks/readings/useReadingDetail';
 import type { SectionCommand } from '../../hooks/readings/useSectionMutation';
 import { useTurkeyDate } from '../../hooks/readings/useTurkeyDate';
 import { AssigneeForm } from './AssigneeForm';
+import { ConfirmationStep } from './ConfirmationStep';
 import { SectionFacts } from './SectionFacts';
+import { SectionNotice } from './SectionNotice';
 
 const OWN_ACTION_LABELS = {
   take: 'readings.section.take',
@@ -45,7 +49,6 @@ interface SectionSheetContentProps {
   onClose: () => void;
 }
 
-/** Assigning and releasing are steps within this sheet, because iOS presents one at a time. */
 export function SectionSheetContent({
   detail,
   section,
@@ -60,6 +63,7 @@ export function SectionSheetContent({
   const today = useTurkeyDate();
   const [chosenAction, setChosenAction] = useState<SectionAction | null>(null);
   const { reading, sections } = detail;
+  const { sectionNumber, state } = section;
   const isOwn = section.takenBy === user.id;
   const labels = isOwn ? OWN_ACTION_LABELS : ORGANISER_ACTION_LABELS;
   const actions = getSectionActions(reading, section, user, today);
@@ -78,82 +82,72 @@ export function SectionSheetContent({
     }
   }
 
-  function renderNotice(): ReactElement | null {
-    if (error) {
-      return <ErrorBanner error={error} />;
-    }
-    if (isOffline) {
-      return <OfflineBanner />;
-    }
-    if (reading.status !== 'open' || step) {
-      return null;
-    }
-    if (actions.some(exceedsLimit)) {
-      return <Banner message={t('errors.sectionLimitReached')} />;
-    }
-    if (section.state === 'taken' && actions.length === 0) {
-      const isOrganising = isOrganiser(reading, user);
-      return (
-        <Banner
-          message={t(isOrganising ? 'readings.section.releaseLater' : 'errors.sectionAlreadyTaken')}
-        />
-      );
-    }
-    return null;
-  }
-
-  function renderControls(): ReactElement | ReactElement[] {
+  function renderStep(): ReactElement {
     if (step === 'assign') {
       return (
         <AssigneeForm
           isPending={isPending}
-          isDisabled={isOffline}
           onSubmit={(name) => onCommand({ action: 'assign', section, name })}
+          onCancel={onClose}
         />
       );
     }
     if (step === 'release') {
       return (
-        <>
-          <Text>{t(`${labels.release}Message`)}</Text>
-          <Button
-            variant="destructive"
-            label={t(labels.release)}
-            isLoading={isPending}
-            isDisabled={isOffline}
-            onPress={() => onCommand({ action: 'release', section })}
-          />
-        </>
+        <ConfirmationStep
+          message={t(`${labels.release}Message`)}
+          confirmLabel={t(labels.release)}
+          isPending={isPending}
+          onConfirm={() => onCommand({ action: 'release', section })}
+          onCancel={onClose}
+        />
       );
     }
-    return actions.map((action) => (
-      <Button
-        key={action}
-        variant={action === 'take' || action === 'finish' ? 'primary' : 'secondary'}
-        label={t(labels[action])}
-        isLoading={isPending && action === step}
-        isDisabled={isOffline || exceedsLimit(action) || (isPending && action !== step)}
-        onPress={() => chooseAction(action)}
-      />
-    ));
+    return (
+      <>
+        {reading.status === 'open' && !error && !isOffline && (
+          <SectionNotice
+            state={state}
+            actions={actions}
+            remainingCount={remainingCount}
+            isBlockedByLimit={actions.some(exceedsLimit)}
+            isOrganising={isOrganiser(reading, user)}
+          />
+        )}
+        {actions.map((action) => (
+          <Button
+            key={action}
+            variant={action === 'take' || action === 'finish' ? 'primary' : 'secondary'}
+            label={t(labels[action])}
+            isLoading={isPending && action === step}
+            isDisabled={isOffline || exceedsLimit(action) || (isPending && action !== step)}
+            onPress={() => chooseAction(action)}
+          />
+        ))}
+        <Button
+          variant="secondary"
+          label={t(actions.length > 0 ? 'common.cancel' : 'common.close')}
+          onPress={onClose}
+        />
+      </>
+    );
   }
 
   return (
     <>
-      <SectionFacts detail={detail} section={section} user={user} />
-      {renderNotice()}
-      {actions.includes('take') && remainingCount > 0 && step !== 'assign' && (
-        <Text variant="caption" color="secondaryText" align="center">
-          {t('readings.section.remaining', { count: remainingCount })}{' '}
-          {t('readings.section.nameNotice')}
+      <Row isWrapping gap="sm" justify="space-between">
+        <Text role="heading" variant="largeTitle" color="brandText">
+          {t('readings.sectionTitle', { sectionNumber })}
         </Text>
-      )}
-      {renderControls()}
-      <Button
-        variant="secondary"
-        label={t(actions.length > 0 ? 'common.cancel' : 'common.close')}
-        onPress={onClose}
-      />
+        <Badge
+          tone={state === 'taken' ? 'accent' : 'brand'}
+          label={t(`readings.states.${state}`)}
+        />
+      </Row>
+      {/* The assignee's field needs this space while the keyboard is open. */}
+      {step !== 'assign' && <SectionFacts detail={detail} section={section} user={user} />}
+      {isOffline && !error ? <OfflineBanner /> : <ErrorBanner error={error} />}
+      {renderStep()}
     </>
   );
 }

@@ -3,9 +3,8 @@ import type * as tr from '../tr/readings';
 export const readings: typeof tr.readings = {
   untitled: 'Reading',
   sectionTitle: 'Section {{sectionNumber}}',
-  heldSections_one: 'Section {{numbers}} is yours',
-  heldSections_other: 'Yours: {{numbers}}',
-  sectionNumberSeparator: ', ',
+  heldSection: 'Your section: {{sectionNumber}}',
+  heldSections: 'Yours: {{otherNumbers}} and {{sectionNumber}}',
   status: { completed: 'Completed', closed: 'Closed' },
   states: { free: 'Free', taken: 'Taken', finished: 'Finished' },
   counts: {
@@ -99,7 +98,7 @@ export const readings: typeof tr.readings = {
   holders: {
     emptyTitle: 'Nobody has taken a section yet',
     emptyMessage: 'The readers’ names appear here, to you only.',
-    assigned: 'Assigned by you',
+    assigned: 'Takes part without the app',
     erasedName: 'Name erased',
   },
   form: {

@@ -1,9 +1,8 @@
 export const readings = {
   untitled: 'Hatim',
   sectionTitle: '{{sectionNumber}}. cüz',
-  heldSections_one: '{{numbers}}. cüz sizde',
-  heldSections_other: '{{numbers}}. cüzler sizde',
-  sectionNumberSeparator: '., ',
+  heldSection: '{{sectionNumber}}. cüz sizde',
+  heldSections: '{{otherNumbers}} ve {{sectionNumber}}. cüz sizde',
   status: { completed: 'Tamamlandı', closed: 'Kapatıldı' },
   states: { free: 'Boş', taken: 'Okunuyor', finished: 'Okundu' },
   counts: {
@@ -95,7 +94,7 @@ export const readings = {
   holders: {
     emptyTitle: 'Henüz cüz alan yok',
     emptyMessage: 'Cüz alanların adları burada, yalnızca size görünür.',
-    assigned: 'Onun adına siz ayırdınız',
+    assigned: 'Uygulama dışından katılıyor',
     erasedName: 'Adı silinmiş',
   },
   form: {
