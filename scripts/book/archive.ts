@@ -1,14 +1,17 @@
 import { posix } from 'node:path';
 import { unescape } from 'node:querystring';
+import { crc32 } from 'node:zlib';
 import { unzipSync } from 'fflate';
 import { ConversionError } from './conversionError';
 
 const MAX_UNPACKED_BYTES = 100_000_000;
+const DIRECTORY_RECORD_SIGNATURE = 'PK\x01\x02';
+const CHECKSUM_OFFSET = 16;
 
 /** The files of an EPUB, by their paths from its root. */
 export type Archive = Map<string, Uint8Array>;
 
-export function openArchive(epub: Uint8Array): Archive {
+function unzip(epub: Uint8Array): Archive {
   let unpackedBytes = 0;
   try {
     const files = unzipSync(epub, {
@@ -27,6 +30,29 @@ export function openArchive(epub: Uint8Array): Archive {
       ? error
       : new ConversionError(`the file is damaged or is not an EPUB (${String(error)})`);
   }
+}
+
+/** The CRC-32 of every record in the archive's central directory. */
+function listChecksums(epub: Buffer): Set<number> {
+  const checksums = new Set<number>();
+  let offset = epub.indexOf(DIRECTORY_RECORD_SIGNATURE);
+  while (offset >= 0 && offset + CHECKSUM_OFFSET + 4 <= epub.length) {
+    checksums.add(epub.readUInt32LE(offset + CHECKSUM_OFFSET));
+    offset = epub.indexOf(DIRECTORY_RECORD_SIGNATURE, offset + 1);
+  }
+  return checksums;
+}
+
+export function openArchive(epub: Uint8Array): Archive {
+  const archive = unzip(epub);
+  // fflate verifies no checksum, and a damaged stream often inflates to plausible, wrong text.
+  const checksums = listChecksums(Buffer.from(epub));
+  for (const [path, bytes] of archive) {
+    if (!checksums.has(crc32(bytes))) {
+      throw new ConversionError(`the book is damaged: ${path} does not match its checksum`);
+    }
+  }
+  return archive;
 }
 
 export function readText(archive: Archive, path: string): string {

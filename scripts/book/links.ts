@@ -1,5 +1,4 @@
-import { isTag, type Element, type ParentNode } from 'domhandler';
-import { textContent } from 'domutils';
+import { isTag, isText, type AnyNode, type Element, type ParentNode } from 'domhandler';
 import {
   CHAPTER_INDEX_ATTRIBUTE,
   CHARACTER_OFFSET_ATTRIBUTE,
@@ -42,28 +41,40 @@ export function indexTargets(documents: SpineDocument[]): Map<string, Element> {
   );
 }
 
+function isContent(node: AnyNode): boolean {
+  return isText(node) ? node.data.trim() !== '' : isTag(node) && node.name === 'img';
+}
+
 /**
- * A target with an unknown id falls back to the start of its document, and one in a document that
- * has no content to the start of the next.
+ * A target is located at the first text or image from its element on, which for an empty anchor
+ * may be in the next chapter. An unknown id falls back to the start of its document.
  */
 export function createLocator(spinePaths: string[], chapters: ChapterTree[]): LocateTarget {
   const locations = new Map<string, BookLocation>();
-  spinePaths.forEach((path, spineIndex) => {
-    const remainingPaths = new Set(spinePaths.slice(spineIndex));
-    const chapterIndex = chapters.findIndex((chapter) => remainingPaths.has(chapter.path));
-    if (chapterIndex >= 0) {
-      locations.set(path, { chapterIndex, characterOffset: 0 });
-    }
-  });
-  chapters.forEach(({ path, root }, chapterIndex) => {
-    const lastOffset = textContent(root).length - 1;
+  const pendingTargets: string[] = [];
+
+  function locateInChapter({ path, root }: ChapterTree, chapterIndex: number): void {
+    let hasSeenContent = false;
     visitNodes(root, (node, offset) => {
       if (isTag(node) && node.attribs.id) {
-        const location = { chapterIndex, characterOffset: Math.min(offset, lastOffset) };
-        locations.set(`${path}#${node.attribs.id}`.normalize(), location);
+        pendingTargets.push(`${path}#${node.attribs.id}`.normalize());
+      }
+      if (isContent(node)) {
+        const location = { chapterIndex, characterOffset: hasSeenContent ? offset : 0 };
+        pendingTargets.splice(0).forEach((target) => locations.set(target, location));
+        hasSeenContent = true;
       }
     });
-  });
+  }
+
+  for (const path of new Set(spinePaths)) {
+    pendingTargets.push(path);
+    for (const [chapterIndex, chapter] of chapters.entries()) {
+      if (chapter.path === path) {
+        locateInChapter(chapter, chapterIndex);
+      }
+    }
+  }
   return (target) => locations.get(target) ?? locations.get(target.replace(/#.*/, ''));
 }
 

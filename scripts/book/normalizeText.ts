@@ -1,5 +1,5 @@
 import { Element, isTag, isText, Text, type AnyNode, type ParentNode } from 'domhandler';
-import { append, appendChild, removeElement, replaceElement, textContent } from 'domutils';
+import { append, appendChild, prepend, removeElement, replaceElement, textContent } from 'domutils';
 import { hasToken, isBlock, isLineBreak, TABLE_CELL_TAGS, TABLE_GROUP_TAGS } from './dom';
 
 // Unlike \s, this leaves no-break spaces alone. NUL is included because an HTML parser drops it.
@@ -50,13 +50,16 @@ function normalizeChildren(parent: ParentNode): void {
   for (const element of parent.children.filter(isTag)) {
     normalizeChildren(element);
     if (endsLine(element)) {
+      if (!isLineBreak(element) && element.prev && !textContent(element.prev).endsWith('\n')) {
+        prepend(element, new Text('\n'));
+      }
       append(element, new Text('\n'));
     }
   }
 }
 
 /**
- * Collapses the source's indentation and puts a line feed after each block and `<br>`, so that
+ * Collapses the source's indentation and puts a line feed around each block and after each `<br>`, so that
  * the text nodes alone read as plain text in which no two words run together.
  */
 export function normalizeText(root: ParentNode): void {

@@ -36,16 +36,23 @@ export function removeNonText({ body }: SpineDocument): void {
   }
 }
 
+function readXhtml(archive: Archive, { path, mediaType }: ManifestItem): string {
+  if (mediaType.startsWith('image/')) {
+    return `<body><p><img src="${encodeURIComponent(posix.basename(path))}"/></p></body>`;
+  }
+  const xhtml = readText(archive, path);
+  // The parser is lenient, and would pass half a chapter without a word.
+  if (!/<\/(html|body)\s*>/i.test(xhtml)) {
+    throw new ConversionError(`the book is damaged: ${path} is cut off or is not XHTML`);
+  }
+  return xhtml;
+}
+
 export function readSpineDocument(archive: Archive, item: ManifestItem): SpineDocument {
-  const { path, mediaType } = item;
-  const root = parseXhtml(
-    mediaType.startsWith('image/')
-      ? `<body><p><img src="${encodeURIComponent(posix.basename(path))}"/></p></body>`
-      : readText(archive, path),
-  );
+  const root = parseXhtml(readXhtml(archive, item));
   const body = findElement(root, 'body');
   if (!body) {
-    throw new ConversionError(`the book is damaged: ${path} has no <body>`);
+    throw new ConversionError(`the book is damaged: ${item.path} has no <body>`);
   }
-  return { path, root, body };
+  return { path: item.path, root, body };
 }

@@ -9,6 +9,19 @@ function getAbsolutePath(path: string): string {
   return `${RNFS.DocumentDirectoryPath}/rahle/${path}`;
 }
 
+// The library's own 'utf8' mode converts in JavaScript, which without a JIT takes about a second
+// a megabyte. These built-ins do the same natively; Hermes has no TextDecoder.
+declare function atob(base64: string): string;
+declare function btoa(bytes: string): string;
+
+function decodeText(base64: string): string {
+  return decodeURIComponent(escape(atob(base64)));
+}
+
+function encodeText(text: string): string {
+  return btoa(unescape(encodeURIComponent(text)));
+}
+
 function downloadFile(
   url: string,
   path: string,
@@ -39,8 +52,8 @@ function downloadFile(
 
 export function createFileStore(): FileStore {
   return {
-    readText: (path) => RNFS.readFile(getAbsolutePath(path), 'utf8'),
-    writeText: (path, text) => RNFS.writeFile(getAbsolutePath(path), text, 'utf8'),
+    readText: async (path) => decodeText(await RNFS.readFile(getAbsolutePath(path), 'base64')),
+    writeText: (path, text) => RNFS.writeFile(getAbsolutePath(path), encodeText(text), 'base64'),
     // Everything here can be downloaded again, so Apple requires it to stay out of backups.
     createDirectory: (path) =>
       RNFS.mkdir(getAbsolutePath(path), { NSURLIsExcludedFromBackupKey: true }),

@@ -3,6 +3,7 @@ import { AppError } from '../features/common/appError';
 import type { FreeBook } from '../features/library/book';
 import { downloadSchema, type Download } from '../features/library/download';
 import { parseBookFile } from '../features/library/parseBookFile';
+import type { BookFile } from '../features/reader/bookFile';
 import { writeBook } from './bookStorage';
 import type { DeviceStorage, StorageEntry } from './deviceStorage';
 import type { DownloadOptions, FileStore } from './fileStore';
@@ -42,6 +43,14 @@ async function removeUnusedFiles(
   );
 }
 
+async function readBookFile(fileStore: FileStore, path: string): Promise<BookFile> {
+  // Reading fails for a file that is not UTF-8, or that is cut off inside a character.
+  const json = await fileStore.readText(path).catch((error: unknown) => {
+    throw new AppError('bookFileInvalid', `cannot read ${path}: ${String(error)}`);
+  });
+  return parseBookFile(json);
+}
+
 /**
  * Downloads into a new directory and records it only when it is complete, so the stored version
  * stays readable whatever fails. Two calls for one book must not overlap.
@@ -58,7 +67,7 @@ export async function downloadBook(
   try {
     await fileStore.createDirectory(localPath);
     await mediaStore.download(book.fileKey, temporaryPath, options);
-    const bookFile = parseBookFile(await fileStore.readText(temporaryPath));
+    const bookFile = await readBookFile(fileStore, temporaryPath);
     await writeBook(fileStore, { localPath }, bookFile);
     if (!options.signal.aborted) {
       const download = { bookId, version, localPath, sizeBytes, book };

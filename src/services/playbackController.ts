@@ -13,7 +13,7 @@ export interface Playback {
   durationSec: number;
 }
 
-export function isActive(status: PlaybackStatus): boolean {
+function isActive(status: PlaybackStatus): boolean {
   return status === 'playing' || status === 'loading';
 }
 
@@ -48,7 +48,7 @@ export class PlaybackController {
     } else if (isActive(playback.status)) {
       this.pause();
     } else if (this.isLoaded) {
-      this.setStatus('loading');
+      this.setStatus('playing');
       this.enqueue(() => this.player.play());
     } else {
       this.start(record, playback.status === 'ended' ? 0 : playback.positionSec);

@@ -1,0 +1,125 @@
+import { adminFirestore } from '../dev/admin';
+import { writeMediaFile } from '../dev/media/mediaFiles';
+import { KEY_PREFIXES } from '../dev/media/mediaSettings';
+import type { Device } from './support/device';
+import { expect, test } from './support/fixtures';
+import { downloadBook, getBookButton, publishTestBook } from './support/library';
+
+const TITLE = 'Kalem';
+const firstEdition = { id: 'pen', title: TITLE, chapters: ['<p>Birinci baskı</p>'] };
+const secondEdition = { ...firstEdition, version: 2, chapters: ['<p>İkinci baskı</p>'] };
+
+function updateBook(fields: Record<string, unknown>) {
+  return adminFirestore.doc('books/pen').update(fields);
+}
+
+function tapButton({ page }: Device, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function expectBookToRead(device: Device, text: string) {
+  await getBookButton(device, 'read', TITLE).click();
+  await expect(device.page.frameLocator('iframe').getByText(text)).toBeVisible();
+}
+
+test('a guest downloads a book and reads it offline after a restart', async ({ openDevice }) => {
+  await publishTestBook(firstEdition);
+  const device = await openDevice({ path: '/library' });
+  await downloadBook(device, TITLE);
+
+  await device.goOffline();
+  await device.restart();
+
+  await expectBookToRead(device, 'Birinci baskı');
+});
+
+test('a download shows its progress and can be cancelled', async ({ openDevice, t }) => {
+  await publishTestBook({ ...firstEdition, keyPrefix: KEY_PREFIXES.stalled });
+  const device = await openDevice({ path: '/library' });
+  await getBookButton(device, 'download', TITLE).click();
+  await expect(device.page.getByText(t('library.downloading', { percent: 50 }))).toBeVisible();
+
+  await getBookButton(device, 'cancelDownload', TITLE).click();
+
+  await expect(getBookButton(device, 'download', TITLE)).toBeVisible();
+  await expect(device.page.getByRole('alert')).toBeHidden();
+});
+
+test('a missing file is reported, and a retry downloads it once it exists', async ({
+  openDevice,
+  t,
+}) => {
+  await publishTestBook(firstEdition);
+  await updateBook({ fileKey: 'missing.json' });
+  const device = await openDevice({ path: '/library' });
+  await getBookButton(device, 'download', TITLE).click();
+  await expect(device.page.getByText(t('errors.mediaNotFound'))).toBeVisible();
+
+  await publishTestBook({ ...firstEdition, title: 'Kalem ve kâğıt' });
+  await expect(device.page.getByText('Kalem ve kâğıt').first()).toBeVisible();
+  await tapButton(device, t('common.retry'));
+
+  await expect(getBookButton(device, 'read', 'Kalem ve kâğıt')).toBeVisible();
+});
+
+test('a new version is offered and replaces the old one', async ({ openDevice, t }) => {
+  await publishTestBook(firstEdition);
+  const device = await openDevice({ path: '/library' });
+  await downloadBook(device, TITLE);
+
+  await publishTestBook(secondEdition);
+  await tapButton(device, t('library.update'));
+
+  await expect(device.page.getByText(t('library.updateTitle'))).toBeHidden();
+  await expectBookToRead(device, 'İkinci baskı');
+});
+
+test('a version 2 cut off at 50% leaves version 1 readable', async ({ openDevice, t }) => {
+  await publishTestBook(firstEdition);
+  const device = await openDevice({ path: '/library' });
+  await downloadBook(device, TITLE);
+
+  await publishTestBook({ ...secondEdition, keyPrefix: KEY_PREFIXES.truncated });
+  await tapButton(device, t('library.update'));
+
+  await expect(device.page.getByRole('alert')).toContainText(t('errors.downloadInterrupted'));
+  await expectBookToRead(device, 'Birinci baskı');
+});
+
+test('a file that is not a book is refused', async ({ openDevice, t }) => {
+  await publishTestBook(firstEdition);
+  await writeMediaFile('not-a-book.json', '<html>Wi-Fi sign-in</html>');
+  await updateBook({ fileKey: 'not-a-book.json' });
+  const device = await openDevice({ path: '/library' });
+
+  await getBookButton(device, 'download', TITLE).click();
+
+  await expect(device.page.getByText(t('errors.bookFileInvalid'))).toBeVisible();
+});
+
+test('a retired book stays readable for those who downloaded it', async ({ openDevice }) => {
+  await publishTestBook(firstEdition);
+  await publishTestBook({ ...firstEdition, id: 'ink', title: 'Mürekkep' });
+  const device = await openDevice({ path: '/library' });
+  await downloadBook(device, TITLE);
+
+  await updateBook({ active: false });
+  await adminFirestore.doc('books/ink').update({ active: false });
+
+  await expect(getBookButton(device, 'download', 'Mürekkep')).toBeHidden();
+  await expectBookToRead(device, 'Birinci baskı');
+});
+
+test('a download is deleted after a confirmation', async ({ openDevice, t }) => {
+  await publishTestBook(firstEdition);
+  const device = await openDevice({ path: '/library' });
+  await downloadBook(device, TITLE);
+  await device.open('/books/pen');
+
+  await tapButton(device, t('library.deleteDownload'));
+  await tapButton(device, t('library.delete'));
+
+  await expect(device.page.getByText(t('library.deleted'))).toBeVisible();
+  await device.open('/library');
+  await expect(getBookButton(device, 'download', TITLE)).toBeVisible();
+});

@@ -1,0 +1,88 @@
+import { adminFirestore } from '../../dev/admin';
+import { KEY_PREFIXES } from '../../dev/media/mediaSettings';
+import { seedLibrary } from '../../dev/seed/library';
+import { runSeeds } from '../../dev/seed/seedContext';
+import { downloadBook, getBookButton, publishTestBook } from '../support/library';
+import { expect, test } from '../support/screenshotFixtures';
+
+const TITLE = 'Bir Kitabın Yolculuğu';
+const LONG_TITLE =
+  'Kütüphanelerimizdeki El Yazmalarının Korunması ve Kataloglanması Üzerine Notlar';
+
+test('the list', async ({ openDevice, capture, t }) => {
+  await runSeeds([seedLibrary]);
+  await publishTestBook({
+    id: 'long-title',
+    title: LONG_TITLE,
+    chapters: ['<p>Notlar</p>'],
+    keyPrefix: KEY_PREFIXES.stalled,
+  });
+  const device = await openDevice({ path: '/library' });
+  const { page } = device;
+  await downloadBook(device, TITLE);
+  await getBookButton(device, 'download', LONG_TITLE).click();
+  await expect(page.getByText(t('library.downloading', { percent: 50 }))).toBeVisible();
+  await capture('list');
+
+  await getBookButton(device, 'cancelDownload', LONG_TITLE).click();
+  await adminFirestore.doc('books/long-title').delete();
+  await adminFirestore
+    .doc('books/making-of-a-book')
+    .update({ version: 2, fileKey: 'missing.json' });
+  await expect(page.getByText(t('library.updateTitle'))).toBeVisible();
+  await capture('update-available');
+
+  await page.getByRole('button', { name: t('library.update'), exact: true }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('update-failed');
+
+  await device.goOffline();
+  await device.restart();
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await capture('offline');
+});
+
+test('a book’s details', async ({ openDevice, capture, t }) => {
+  await runSeeds([seedLibrary]);
+  const device = await openDevice({ path: '/books/workshop-verses' });
+  const { page } = device;
+  const downloadButton = page.getByRole('button', {
+    name: t('library.downloadWithSize', { size: '' }),
+  });
+  await expect(downloadButton).toBeVisible();
+  await capture('detail');
+
+  await downloadButton.click();
+  await expect(page.getByText(/·\s%?[2-9]\d/)).toBeVisible();
+  await capture('detail-downloading');
+
+  await device.open('/books/making-of-a-book');
+  await downloadButton.click();
+  await expect(page.getByRole('button', { name: t('library.read'), exact: true })).toBeVisible();
+  await capture('detail-downloaded');
+
+  await page.getByRole('button', { name: t('library.deleteDownload') }).click();
+  await expect(page.getByText(t('library.deleteTitle'))).toBeVisible();
+  await capture('delete');
+
+  await device.open('/books/unknown');
+  await expect(page.getByText(t('library.missingTitle'))).toBeVisible();
+  await capture('detail-missing');
+});
+
+test('the list without books', async ({ openDevice, capture, t }) => {
+  const device = await openDevice({ path: null });
+  const { page } = device;
+  await device.stallConnections(['firestore']);
+  await device.open('/library');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('loading');
+
+  await device.goOffline();
+  await expect(page.getByText(t('common.noConnection'))).toBeVisible();
+  await capture('no-connection');
+
+  const onlineDevice = await openDevice({ path: '/library' });
+  await expect(onlineDevice.page.getByText(t('library.emptyTitle'))).toBeVisible();
+  await capture('empty');
+});
