@@ -7,6 +7,17 @@ const executablePath =
   process.env.CHROMIUM_PATH ??
   requireCommand('chromium', 'Install Chromium, or set CHROMIUM_PATH to Chromium or Chrome.');
 
+const DISABLED_FEATURES = [
+  // Chromium preloads these two pages for every device, at about a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own list, of which these affect navigation and closing.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export const baseConfig: PlaywrightTestConfig = {
   globalSetup: resolve(__dirname, 'startPreview.ts'),
   outputDir: resolve(__dirname, '../../test-results'),
@@ -32,6 +43,7 @@ export const baseConfig: PlaywrightTestConfig = {
       args: [
         '--disable-gpu',
         '--disable-quic',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         // No request leaves the machine, not even Firestore's connectivity probe.
         `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       ],

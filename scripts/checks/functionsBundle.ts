@@ -14,7 +14,9 @@ export async function checkFunctionsBundle(): Promise<string> {
   const { metafile } = await build({ ...productionFunctionsBuild, metafile: true });
   rejectDevelopmentSources('functions', Object.keys(metafile.inputs));
   const undeclaredImports = Object.values(metafile.outputs)
-    .flatMap((output) => output.imports.map(({ path }) => path))
+    .flatMap((output) => output.imports)
+    .filter(({ external }) => external)
+    .map(({ path }) => path)
     .filter((path) => !isBuiltin(path) && !isDeclared(path));
   if (undeclaredImports.length > 0) {
     throw new ScriptError(

@@ -7,6 +7,9 @@ const sharedOptions: BuildOptions = {
   platform: 'node',
   target: 'node20',
   charset: 'utf8',
+  // Keeps the city index in its own file, which only the functions that need it read.
+  loader: { '.json': 'copy' },
+  assetNames: '[name]',
   logLevel: 'warning',
 };
 
