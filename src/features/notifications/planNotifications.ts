@@ -3,6 +3,7 @@ import { addDays, getLocalDate } from '../common/dates';
 import type { Language } from '../common/schemas';
 import type { HolyDay } from '../holyDays/holyDay';
 import type { PrayerDay } from '../prayerTimes/prayerDay';
+import type { ActiveReading } from '../readings/groupReading';
 import type { Saying } from '../sayings/saying';
 import type { PlannedNotification } from './localNotification';
 import { isNotificationAllowed, type NotificationSettings } from './notificationSettings';
@@ -14,7 +15,6 @@ import {
   isInPlanPeriod,
   listUpcomingPrayers,
   PLAN_DAY_COUNT,
-  type HeldReading,
 } from './reminders';
 import {
   DEFAULT_HOLY_DAY_REMINDERS,
@@ -35,7 +35,7 @@ export interface PlanInput {
   /** In order of date. */
   holyDays: HolyDay[];
   remindersByHolyDayId: Record<string, HolyDayReminders>;
-  heldReadings: HeldReading[];
+  activeReadings: ActiveReading[];
 }
 
 function compareByDeliveryTime(first: PlannedNotification, second: PlannedNotification): number {
@@ -88,7 +88,7 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
       createPrayerReminder(prayer, cityName, language),
     ),
     ...createSayingReminders(input),
-    ...input.heldReadings.flatMap((reading) => createSectionReminders(reading, language)),
+    ...input.activeReadings.flatMap((reading) => createSectionReminders(reading, language)),
     ...laterHolyDayReminders.flat(),
   ]
     .filter((reminder) => isInPlanPeriod(reminder.deliverAt, now) && isDeliverable(reminder))

@@ -5,6 +5,7 @@ import type { HolyDay } from '../holyDays/holyDay';
 import { getHolyDayName } from '../holyDays/holyDayLabels';
 import type { PrayerDay } from '../prayerTimes/prayerDay';
 import { listPrayerTimes, type PrayerTime } from '../prayerTimes/prayerSchedule';
+import type { ActiveReading } from '../readings/groupReading';
 import type { Saying } from '../sayings/saying';
 import type { PlannedNotification } from './localNotification';
 import {
@@ -16,14 +17,6 @@ import {
 } from './reminderTimes';
 
 export const PLAN_DAY_COUNT = 7;
-
-/** A reading in which the user holds unfinished sections. */
-export interface HeldReading {
-  id: string;
-  title: string;
-  dueDate: string | null;
-  sectionNumbers: number[];
-}
 
 export function isInPlanPeriod(instant: number, now: number): boolean {
   return instant > now && instant <= now + PLAN_DAY_COUNT * DAY_MS;
@@ -88,16 +81,16 @@ export function createHolyDayReminders(
 
 /** One reminder for all of the user's sections in a reading, or none without a due date. */
 export function createSectionReminders(
-  { id, title, dueDate, sectionNumbers }: HeldReading,
+  { id, title, dueDate, heldSectionNumbers }: ActiveReading,
   language: Language,
 ): PlannedNotification[] {
-  if (dueDate === null || sectionNumbers.length === 0) {
+  if (dueDate === null || heldSectionNumbers.length === 0) {
     return [];
   }
   const t = getTranslator(language);
   const body = t('notifications.sectionDue', {
-    count: sectionNumbers.length,
-    numbers: sectionNumbers.join(', '),
+    count: heldSectionNumbers.length,
+    numbers: heldSectionNumbers.join(', '),
   });
   const deliverAt = getLocalInstant(addDays(dueDate, -1), SECTION_REMINDER_TIME);
   return [

@@ -1,14 +1,12 @@
 import type { PlannedNotification } from '../../features/notifications/localNotification';
 import { planNotifications } from '../../features/notifications/planNotifications';
-import type { HeldReading } from '../../features/notifications/reminders';
-import { getHeldSectionNumbers } from '../../features/readings/groupReading';
 import { getTranslator } from '../../i18n/locales/translate';
 import { applyNotificationPlan } from '../../services/applyNotificationPlan';
-import { addUpdateTime, type DeviceStorage } from '../../services/deviceStorage';
+import type { DeviceStorage } from '../../services/deviceStorage';
 import { readSavedHolyDays } from '../../services/holyDayStorage';
 import type { LocalNotifications } from '../../services/localNotifications';
 import { readSavedPrayerDays } from '../../services/prayerDayStorage';
-import { getReadingListEntry } from '../../services/savedReadings';
+import { readSavedActiveReadings } from '../../services/savedReadings';
 import { readDailySaying } from '../../services/sayingsCache';
 import type { Services } from '../../services/services';
 import { useCityStore } from '../../store/cityStore';
@@ -16,20 +14,9 @@ import { getLanguage } from '../../store/languageStore';
 import { useNotificationSettingsStore } from '../../store/notificationSettingsStore';
 import { useSessionStore } from '../../store/sessionStore';
 
-function readHeldReadings(storage: DeviceStorage): HeldReading[] {
-  const { user } = useSessionStore.getState();
-  if (!user) {
-    return [];
-  }
-  const readings = storage.read(addUpdateTime(getReadingListEntry(user.id, 'active')))?.data ?? [];
-  return readings.map((reading) => ({
-    ...reading,
-    sectionNumbers: getHeldSectionNumbers(reading, user.id),
-  }));
-}
-
 /** Plans from what the device has saved, so it needs neither the network nor a mounted screen. */
 export function planSavedNotifications(storage: DeviceStorage, now: number): PlannedNotification[] {
+  const { user } = useSessionStore.getState();
   const { city } = useCityStore.getState();
   const { settings, remindersByHolyDayId } = useNotificationSettingsStore.getState();
   const language = getLanguage();
@@ -42,7 +29,7 @@ export function planSavedNotifications(storage: DeviceStorage, now: number): Pla
     getDailySaying: (date) => readDailySaying(storage, date),
     holyDays: readSavedHolyDays(storage),
     remindersByHolyDayId,
-    heldReadings: readHeldReadings(storage),
+    activeReadings: user ? readSavedActiveReadings(storage, user.id) : [],
   });
 }
 

@@ -7,7 +7,7 @@ export const useExactAlarmPromptStore = create(() => ({ isOpen: false }));
 
 /** Returns a function to call when the user has a reason to want notifications. It asks once. */
 export function useNotificationPermissionPrompt(): () => void {
-  const { mutateAsync: requestPermission } = useRequestNotificationPermission();
+  const { mutateAsync: requestPermission, isPending } = useRequestNotificationPermission();
 
   async function promptForPermission(): Promise<void> {
     const { isGranted, canScheduleExactly } = await requestPermission();
@@ -18,7 +18,7 @@ export function useNotificationPermissionPrompt(): () => void {
   }
 
   return () => {
-    if (!useNotificationSettingsStore.getState().hasRequestedPermission) {
+    if (!isPending && !useNotificationSettingsStore.getState().hasRequestedPermission) {
       promptForPermission().catch((error) => console.warn('permission request failed', error));
     }
   };
