@@ -95,6 +95,19 @@ it('reschedules in the new language', async () => {
   expect(listScheduled()[0].title).toBe('Afternoon time');
 });
 
+it('reschedules when the zone changes', async () => {
+  let timezone = 'Europe/Istanbul';
+  const app = renderHookWithServices(() => useNotificationSchedule(timezone), services);
+  await runPlanning();
+  const schedule = jest.spyOn(system, 'schedule');
+
+  timezone = 'Europe/Berlin';
+  app.rerender();
+  await runPlanning();
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
 it('applies a change at once when the app goes to the background', async () => {
   await openApp();
 

@@ -33,7 +33,9 @@ export function useNotificationSync(): void {
 
   useEffect(() => {
     if (userId && records) {
-      void raiseNewRecords(services, userId, records);
+      raiseNewRecords(services, userId, records).catch((error) =>
+        console.warn('raising notification records failed', error),
+      );
     }
   }, [services, userId, records]);
 
