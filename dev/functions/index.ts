@@ -3,6 +3,7 @@ import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import { createFakePushService } from '../fakes/fakePushService';
 import { HOST, PORTS } from '../settings';
 import { runBareTransaction } from './benchFunctions';
+import { runEmptyCall } from './runEmptyCall';
 
 const functions = createFunctions({
   mailer: createSmtpMailer(() => ({
@@ -14,4 +15,4 @@ const functions = createFunctions({
   getMediaBaseUrl: () => `http://${HOST}:${PORTS.media}`,
 });
 
-export = { ...functions, runBareTransaction };
+export = { ...functions, runBareTransaction, runEmptyCall };
