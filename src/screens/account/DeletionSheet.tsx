@@ -43,7 +43,7 @@ export function DeletionSheet({ isOpen, onClose }: DeletionSheetProps): ReactEle
 
   function confirmRequest(): void {
     closeSheet();
-    showToast(t('account.deletion.requested'));
+    showToast(t('account.deletion.requested', { date }));
   }
 
   return (

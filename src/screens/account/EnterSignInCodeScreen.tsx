@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/Banner';
@@ -28,13 +28,18 @@ export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>)
   const language = useLanguage();
   const finishSignIn = useFinishSignIn();
   const request = useCallable(requestSignInCode);
+  const isCodeRedeemed = useRef(false);
   const form = useForm({
     resolver: zodResolver(redeemSignInCode.input),
     defaultValues: { email, code: '' },
   });
 
   async function signIn({ code }: { code: string }): Promise<void> {
-    await signInWithCode(firebase, { email, code });
+    // A code works once, so a retry after the profile failed to load must not redeem it again.
+    if (!isCodeRedeemed.current) {
+      await signInWithCode(firebase, { email, code });
+      isCodeRedeemed.current = true;
+    }
     await finishSignIn();
   }
 

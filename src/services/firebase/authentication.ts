@@ -73,11 +73,9 @@ export async function createAuthUser(
   { email, password, displayName }: Registration,
 ): Promise<void> {
   // An earlier attempt may have created the sign-in and then failed to create the profile.
-  if (client.auth.currentUser?.email !== email) {
-    await sendAuthRequest(client, () =>
-      createUserWithEmailAndPassword(client.auth, email, password),
-    );
-  }
+  const isRetry = client.auth.currentUser?.email === email;
+  const authenticate = isRetry ? signInWithEmailAndPassword : createUserWithEmailAndPassword;
+  await sendAuthRequest(client, () => authenticate(client.auth, email, password));
   await sendAuthRequest(client, () => updateProfile(getAuthUser(client), { displayName }));
 }
 

@@ -123,7 +123,7 @@ export const account: typeof tr.account = {
       'Your orders are kept without your name, as the law requires. An order on its way keeps its address until delivery.',
     confirmation: 'We will e-mail you when it is done.',
     confirm: 'Request deletion',
-    requested: 'Your deletion request was received',
+    requested: 'Request received. You can cancel it until {{date}}.',
     pending: 'Your account will be deleted on {{date}}.',
     cancel: 'Cancel deletion',
     cancelled: 'Your deletion request was cancelled',

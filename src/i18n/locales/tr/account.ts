@@ -124,7 +124,7 @@ export const account = {
       'Siparişleriniz yasa gereği, adınız olmadan saklanır. Yoldaki bir siparişin adresi teslimata kadar kalır.',
     confirmation: 'Silme tamamlandığında size e-posta göndeririz.',
     confirm: 'Silme talebi oluştur',
-    requested: 'Silme talebiniz alındı',
+    requested: 'Talebiniz alındı. {{date}} tarihine kadar vazgeçebilirsiniz.',
     pending: 'Hesabınız {{date}} tarihinde silinecek.',
     cancel: 'Silmekten vazgeç',
     cancelled: 'Silme talebiniz iptal edildi',
