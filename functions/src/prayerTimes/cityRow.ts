@@ -11,8 +11,7 @@ export interface CityRow {
   timezone: string;
 }
 
-// A row is one string, because V8 skips a string literal faster than an object literal when a
-// function that does not use the index starts.
+// A row is one string, which makes the file about a third of the size of JSON objects.
 const FIELD_SEPARATOR = '|';
 const ALIAS_SEPARATOR = ';';
 

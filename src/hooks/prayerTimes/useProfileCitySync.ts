@@ -8,11 +8,12 @@ import { saveProfileCity } from '../../services/firebase/profileCity';
 import { setSyncedCity, useCityStore } from '../../store/cityStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { useCurrentUser } from '../account/useCurrentUser';
+import { useNotificationPermissionPrompt } from '../notifications/useNotificationPermissionPrompt';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 
 /** Reads the stores when it runs, so that a retry never acts on an earlier choice. */
-async function syncProfileCity(firebase: FirebaseClient): Promise<void> {
+async function syncProfileCity(firebase: FirebaseClient, onDownload: () => void): Promise<void> {
   const { user } = useSessionStore.getState();
   const { city, syncedUserId } = useCityStore.getState();
   if (!user) {
@@ -28,6 +29,7 @@ async function syncProfileCity(firebase: FirebaseClient): Promise<void> {
     // A city chosen during the call wins.
     if (useCityStore.getState().city === city) {
       setSyncedCity(profileCity, user.id);
+      onDownload();
     }
   }
 }
@@ -38,8 +40,9 @@ export function useProfileCitySync(): void {
   const user = useCurrentUser();
   const cityState = useCityStore();
   const isOnline = useIsOnline();
+  const promptForNotifications = useNotificationPermissionPrompt();
   const { mutate: sync } = useMutation({
-    mutationFn: () => syncProfileCity(firebase),
+    mutationFn: () => syncProfileCity(firebase, promptForNotifications),
     // Runs one at a time, so that two quick choices reach the profile in order.
     scope: { id: 'profileCity' },
     retry: 2,
