@@ -20,7 +20,7 @@ import { changeOrderStatusContract } from '../../../src/features/orders/orderCal
 import { saveProfileDetails } from '../../../src/services/firebase/users';
 import { deleteDueAccounts } from './deleteDueAccounts';
 import { DELETION_PAGE_SIZE } from './deleteDocuments';
-import { ERASURE_STEPS, markAccountDeleted } from './eraseAccount';
+import { eraseAccountOfDeletedSignIn, ERASURE_STEPS, markAccountDeleted } from './eraseAccount';
 
 const PERSON = {
   displayName: 'Hayrunnisa Özgüven',
@@ -173,6 +173,14 @@ it('erases the account of a sign-in that is deleted directly in Auth', async () 
 
   await waitForConfirmation(user);
   expect(await findTraces(user)).toEqual([`orders/${shippedOrderId}`, `users/${user.id}`]);
+});
+
+it('ignores a late deletion event for a sign-in that exists again', async () => {
+  const user = await createTestUser();
+
+  await eraseAccountOfDeletedSignIn(user.id);
+
+  expect((await readProfile(user.id)).status).toBe('active');
 });
 
 describe('a job that is interrupted and rerun', () => {

@@ -107,6 +107,10 @@ export async function eraseAccount(userId: string): Promise<void> {
 
 /** Follows a deletion in Auth. An account that is already marked is the scheduled job's. */
 export async function eraseAccountOfDeletedSignIn(userId: string): Promise<void> {
+  // The event can arrive late, after an import has restored the sign-in under the same id.
+  if (await findAuthUser({ uid: userId })) {
+    return;
+  }
   if (await markAccountDeleted(userId, () => true)) {
     await eraseAccount(userId);
   }

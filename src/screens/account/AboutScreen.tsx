@@ -1,6 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -19,6 +20,7 @@ import {
 } from '../../features/account/credits';
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
 import { useOpenLink } from '../../hooks/useOpenLink';
+import { spacing } from '../../theme/layout';
 
 interface LicenceRowProps {
   title: string;
@@ -81,11 +83,18 @@ export function AboutScreen(): ReactElement {
       </Card>
 
       <SectionTitle title={t('account.about.libraries')} />
-      <Card hasRows>
-        {Object.entries(LIBRARIES_BY_LICENCE).map(([licence, names]) => (
-          <LicenceRow key={licence} title={licence} subtitle={names.join(', ')} licence={licence} />
-        ))}
-      </Card>
+      {Object.entries(LIBRARIES_BY_LICENCE).map(([licence, names]) => (
+        <Card key={licence} hasRows>
+          <LicenceRow title={licence} subtitle={t('account.about.licenceText')} licence={licence} />
+          <Text variant="caption" color="secondaryText" style={styles.libraryNames}>
+            {names.join('\n')}
+          </Text>
+        </Card>
+      ))}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  libraryNames: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md, lineHeight: 24 },
+});

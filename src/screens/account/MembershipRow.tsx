@@ -12,24 +12,35 @@ import { Text } from '../../components/Text';
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
-function ContactRows({ onWriteMessage }: { onWriteMessage: () => void }): ReactElement {
+/** Each row closes the sheet first, which would cover the next screen or a failure's toast. */
+function ContactRows({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openLink = useOpenLink();
   const { phone, email } = useFoundationSettings().data ?? {};
+
+  function openContactLink(url: string): void {
+    onClose();
+    openLink(url);
+  }
+
+  function openFeedbackForm(): void {
+    onClose();
+    navigation.navigate('Feedback');
+  }
+
   return (
     <Card hasRows>
       {!!phone && (
-        <ListRow
-          icon={Phone}
-          title={phone}
-          onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-        />
+        <ListRow icon={Phone} title={phone} onPress={() => openContactLink(`tel:${phone}`)} />
       )}
-      {!!email && <ListRow icon={Mail} title={email} onPress={() => openLink(`mailto:${email}`)} />}
+      {!!email && (
+        <ListRow icon={Mail} title={email} onPress={() => openContactLink(`mailto:${email}`)} />
+      )}
       <ListRow
         icon={MessageSquare}
         title={t('account.membership.writeMessage')}
-        onPress={onWriteMessage}
+        onPress={openFeedbackForm}
       />
     </Card>
   );
@@ -38,13 +49,8 @@ function ContactRows({ onWriteMessage }: { onWriteMessage: () => void }): ReactE
 /** Tells a user who is not a member whom to ask. `email` is the user's own address. */
 export function MembershipRow({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openFeedbackForm(): void {
-    setIsSheetOpen(false);
-    navigation.navigate('Feedback');
-  }
+  const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
     <>
@@ -53,13 +59,9 @@ export function MembershipRow({ email }: { email: string }): ReactElement {
         title={t('account.membership.title')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet
-        isOpen={isSheetOpen}
-        title={t('account.membership.title')}
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <Sheet isOpen={isSheetOpen} title={t('account.membership.title')} onClose={closeSheet}>
         <Text color="secondaryText">{t('account.membership.explanation', { email })}</Text>
-        <ContactRows onWriteMessage={openFeedbackForm} />
+        <ContactRows onClose={closeSheet} />
       </Sheet>
     </>
   );

@@ -107,6 +107,7 @@ export const account: typeof tr.account = {
     data: 'Data',
     design: 'Typefaces and icons',
     libraries: 'Open-source libraries',
+    licenceText: 'Open the licence text',
     cities: 'Cities and coordinates (selected and adapted)',
     districts: 'Province and district names',
   },
@@ -145,7 +146,7 @@ export const account: typeof tr.account = {
     notFoundMessage: 'Check the address. The person must first create an account in the app.',
   },
   inbox: {
-    title: 'Inbox',
+    title: 'Feedback and reports',
     open: {
       label: 'Waiting',
       emptyTitle: 'Nothing is waiting',
@@ -162,7 +163,7 @@ export const account: typeof tr.account = {
     openReading: 'Open reading',
     reply: 'Reply',
     resolve: 'Mark done',
-    reopen: 'Move to waiting',
+    reopen: 'Reopen',
   },
 };
 

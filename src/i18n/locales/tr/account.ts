@@ -108,6 +108,7 @@ export const account = {
     data: 'Veriler',
     design: 'Yazı tipleri ve simgeler',
     libraries: 'Açık kaynak kütüphaneler',
+    licenceText: 'Lisans metnini aç',
     cities: 'Şehirler ve koordinatlar (seçilip uyarlandı)',
     districts: 'İl ve ilçe adları',
   },
@@ -146,7 +147,7 @@ export const account = {
     notFoundMessage: 'Adresi kontrol edin. Kişinin önce uygulamada hesap açması gerekir.',
   },
   inbox: {
-    title: 'Gelen kutusu',
+    title: 'Görüşler ve şikâyetler',
     open: {
       label: 'Bekleyen',
       emptyTitle: 'Bekleyen mesaj yok',
@@ -155,15 +156,15 @@ export const account = {
     resolved: {
       label: 'Tamamlanan',
       emptyTitle: 'Tamamlanan mesaj yok',
-      emptyMessage: 'Tamamlandı olarak işaretlediğiniz mesajlar burada saklanır.',
+      emptyMessage: 'Tamamladığınız mesajlar burada saklanır.',
     },
     kinds: { feedback: 'Görüş', report: 'Hatim şikâyeti' },
     guest: 'Misafir',
     noReason: 'Gerekçe yazılmamış.',
     openReading: 'Hatmi aç',
     reply: 'Yanıtla',
-    resolve: 'Tamamlandı',
-    reopen: 'Bekleyenlere al',
+    resolve: 'Tamamla',
+    reopen: 'Geri al',
   },
 };
 

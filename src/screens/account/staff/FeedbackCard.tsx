@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
-import Reply from 'lucide-react-native/icons/reply';
+import Mail from 'lucide-react-native/icons/mail';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { Feedback } from '../../../features/account/feedback';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useOpenLink } from '../../../hooks/useOpenLink';
+import { spacing } from '../../../theme/layout';
+
+function ActionButton(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button variant="secondary" isCompact style={styles.action} {...props} />;
+}
 
 interface FeedbackCardProps {
   feedback: Feedback;
@@ -49,37 +53,33 @@ export function FeedbackCard({
       <Text selectable variant="caption" color="secondaryText">
         {sender ? `${sender.displayName} · ${sender.email}` : t('account.inbox.guest')}
       </Text>
-      {readingId && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon={BookOpen}
-          label={t('account.inbox.openReading')}
-          onPress={() => navigation.navigate('ReadingDetail', { readingId })}
-        />
-      )}
-      <Row gap="sm">
-        <Button
-          variant="secondary"
-          isCompact
-          icon={isResolved ? Undo2 : Check}
-          label={t(isResolved ? 'account.inbox.reopen' : 'account.inbox.resolve')}
-          isLoading={isSaving}
-          onPress={onToggleResolved}
-          style={styles.resolveButton}
-        />
+      <Row gap="sm" isWrapping style={styles.actions}>
+        {readingId && (
+          <ActionButton
+            icon={BookOpen}
+            label={t('account.inbox.openReading')}
+            onPress={() => navigation.navigate('ReadingDetail', { readingId })}
+          />
+        )}
         {sender && (
-          <IconButton
-            icon={Reply}
+          <ActionButton
+            icon={Mail}
             label={t('account.inbox.reply')}
             onPress={() => openLink(`mailto:${encodeURIComponent(sender.email)}`)}
           />
         )}
+        <ActionButton
+          icon={isResolved ? Undo2 : Check}
+          label={t(isResolved ? 'account.inbox.reopen' : 'account.inbox.resolve')}
+          isLoading={isSaving}
+          onPress={onToggleResolved}
+        />
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  resolveButton: { flex: 1 },
+  actions: { marginTop: spacing.xs },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });
