@@ -7,6 +7,7 @@ import { radii } from '../theme/layout';
 export function NativeSheet({
   isOpen,
   onClose,
+  isDimmed,
   backgroundColor,
   grabberColor,
   closeLabel,
@@ -36,6 +37,8 @@ export function NativeSheet({
       ref={sheet}
       scrollableRef={scrollView}
       detents={['auto']}
+      // `dimmed={false}` would also stop a tap outside from closing the sheet.
+      dimOpacity={isDimmed ? 0.5 : 0}
       cornerRadius={radii.sheet}
       // On iOS 26, `backgroundColor` alone only tints the system's glass.
       backgroundColor={backgroundColor}

@@ -11,11 +11,19 @@ interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title?: string;
+  /** False keeps the screen's colours true, for a sheet that changes them. */
+  isDimmed?: boolean;
   children: ReactNode;
 }
 
 /** Stays mounted, and opens and closes by `isOpen`. Its content mounts when it opens. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactElement {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isDimmed = true,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { NativeSheet } = useServices();
   const { colors } = useTheme();
@@ -30,6 +38,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps): ReactEl
     <NativeSheet
       isOpen={isOpen}
       onClose={onClose}
+      isDimmed={isDimmed}
       backgroundColor={colors.background}
       grabberColor={colors.progressTrack}
       closeLabel={t('common.close')}

@@ -5,6 +5,7 @@ export interface NativeSheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
   onClose: () => void;
+  isDimmed: boolean;
   backgroundColor: string;
   grabberColor: string;
   closeLabel: string;

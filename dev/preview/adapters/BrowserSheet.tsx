@@ -6,13 +6,18 @@ import { radii } from '../../../src/theme/layout';
 export function BrowserSheet({
   isOpen,
   onClose,
+  isDimmed,
   backgroundColor,
   grabberColor,
   children,
 }: NativeSheetProps): ReactElement {
   return (
     <Modal visible={isOpen} transparent onRequestClose={onClose}>
-      <Pressable testID="sheetBackdrop" style={styles.backdrop} onPress={onClose} />
+      <Pressable
+        testID="sheetBackdrop"
+        style={[styles.backdrop, isDimmed && styles.dim]}
+        onPress={onClose}
+      />
       <View style={[styles.sheet, { backgroundColor }]}>
         <ScrollView>{children}</ScrollView>
         <View style={[styles.grabber, { backgroundColor: grabberColor }]} />
@@ -22,7 +27,8 @@ export function BrowserSheet({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.5)' },
+  backdrop: { position: 'absolute', inset: 0 },
+  dim: { backgroundColor: 'rgba(0, 0, 0, 0.5)' },
   sheet: {
     marginTop: 'auto',
     alignSelf: 'center',
@@ -30,6 +36,7 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     maxHeight: '92%',
     overflow: 'hidden',
+    boxShadow: '0 -6px 24px rgba(0, 0, 0, 0.12)',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
