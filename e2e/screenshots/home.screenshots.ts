@@ -1,8 +1,8 @@
-import { adminFirestore } from '../../dev/admin';
 import { seedHolyDays } from '../../dev/seed/holyDays';
 import { seedReadings } from '../../dev/seed/readings';
 import { seedSayings } from '../../dev/seed/sayings';
 import { runSeeds } from '../../dev/seed/seedContext';
+import { createCityStorage } from '../../dev/testing/prayerTimes';
 import { testLogins } from '../../dev/testLogins';
 import { test } from '../support/screenshotFixtures';
 
@@ -24,10 +24,8 @@ test('first run', async ({ openDevice, capture, t }) => {
 
 test('signed in, with a city and a reading', async ({ openDevice, capture, t }) => {
   await runSeeds([seedSayings, seedHolyDays, seedReadings]);
-  await adminFirestore.doc(`users/${testLogins.user.id}`).update({ cityId: 'tr-34' });
-  const device = await openDevice({ user: testLogins.user });
+  const device = await openDevice({ user: testLogins.user, storage: createCityStorage('tr-34') });
   await device.page.getByRole('button', { name: t('sayings.addFavourite') }).waitFor();
   await device.page.getByRole('progressbar').last().waitFor({ state: 'detached' });
-  await capture('signed-in');
-  await capture('signed-in-full', { isFullHeight: true });
+  await capture('signed-in', { isFullHeight: true });
 });

@@ -1,7 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionBanner } from '../../components/account/DeletionBanner';
+import { Card } from '../../components/Card';
 import { NextHolyDayCard } from '../../components/holyDays/NextHolyDayCard';
+import { ListRow } from '../../components/ListRow';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { NextPrayerCard } from '../../components/prayerTimes/NextPrayerCard';
 import { ContinueReadingCard } from '../../components/reader/ContinueReadingCard';
@@ -13,6 +18,7 @@ import { DailySayingCard } from './DailySayingCard';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const todayLabel = useTodayLabel();
   return (
     <Screen
@@ -28,6 +34,18 @@ export function HomeScreen(): ReactElement {
       <ActiveReadingCards />
       <NextHolyDayCard />
       <ContinueReadingCard />
+      <Card hasRows>
+        <ListRow
+          icon={Quote}
+          title={t('sayings.showAll')}
+          onPress={() => navigation.navigate('Sayings')}
+        />
+        <ListRow
+          icon={MoonStar}
+          title={t('holyDays.title')}
+          onPress={() => navigation.navigate('HolyDays')}
+        />
+      </Card>
     </Screen>
   );
 }
