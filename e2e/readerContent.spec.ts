@@ -34,7 +34,7 @@ test.describe('jumps', () => {
     const link = '<p><a href="c3.xhtml">Üçüncü bölüme bakınız</a></p>';
     const reader = await readBook({ chapters: [link, createChapter(2), createChapter(3)] });
 
-    await reader.track.locator('a').tap();
+    await reader.tapElement(reader.track.locator('a'));
 
     await reader.expectWord('c3w0');
     await expect(reader.getReturnButton()).toBeVisible();
@@ -121,7 +121,7 @@ test.describe('a file that skipped the converter', () => {
     );
     const reader = await downloadAndRead(await openDevice({ path: null }));
 
-    await reader.track.getByText('Metin').tap();
+    await reader.tapElement(reader.track.getByText('Metin'));
 
     expect(await reader.track.evaluate(() => document.title)).toBe('');
   });
@@ -139,7 +139,7 @@ test.describe('a file that skipped the converter', () => {
     const reader = await downloadAndRead(device);
 
     await reader.track.getByText('Gönder').dispatchEvent('click');
-    await reader.track.getByText('Bağlantı').tap();
+    await reader.tapElement(reader.track.getByText('Bağlantı'));
 
     await reader.expectWord('Bağlantı');
     expect(requestedUrls).toEqual([]);

@@ -1,7 +1,8 @@
 import { adminFirestore } from '../dev/admin';
 import { testLogins } from '../dev/testLogins';
 import { expect, test, type OpenDevice } from './support/fixtures';
-import { BOOK_ID, createChapter, publishTestBook } from './support/readerBooks';
+import { downloadBook, getBookButton } from './support/library';
+import { BOOK_ID, createChapter, publishReaderBook } from './support/readerBooks';
 import { downloadAndRead, ReaderDriver } from './support/readerDriver';
 
 const { user } = testLogins;
@@ -47,7 +48,7 @@ async function signIn({ device, page }: ReaderDriver) {
   await expect(page.getByText(user.displayName)).toBeVisible();
 }
 
-test.beforeEach(() => publishTestBook());
+test.beforeEach(() => publishReaderBook());
 
 test('acceptance 10: a book read to chapter 3 opens there on a second device', async ({
   openDevice,
@@ -55,11 +56,8 @@ test('acceptance 10: a book read to chapter 3 opens there on a second device', a
 }) => {
   const firstDevice = await openDevice({ user, path: '/library' });
   const firstReader = new ReaderDriver(firstDevice);
-  const getCardButton = (action: string) =>
-    firstReader.getButton(t('library.actionLabel', { action, title: 'Deneme' }));
-  await firstDevice.page.getByRole('tab', { name: t('library.segments.freeBooks') }).click();
-  await getCardButton(t('library.download')).click();
-  await getCardButton(t('library.read')).click();
+  await downloadBook(firstDevice, 'Deneme');
+  await getBookButton(firstDevice, 'read', 'Deneme').click();
   await firstReader.waitForPage();
   await firstReader.setAppearance({ theme: 'sepia', textSize: 'large' });
   while (!(await firstReader.getVisibleWords()).includes('c3w0')) {
@@ -157,14 +155,14 @@ test('offers the position that a device missed while it was offline', async ({ o
 test('leaves progress unchanged when a footnote is read', async ({ openDevice }) => {
   const reference = '<p>Filigran<a epub:type="noteref" href="#n1">1</a></p>';
   const note = '<aside epub:type="footnote" id="n1"><p>Kâğıdın işareti.</p></aside>';
-  await publishTestBook({ chapters: ['<p>Önsöz</p>', reference + createChapter(2) + note] });
+  await publishReaderBook({ chapters: ['<p>Önsöz</p>', reference + createChapter(2) + note] });
   const reader = await readAsUser(openDevice);
   await reader.tapEdge('right');
   await expect.poll(() => readDeviceProgress(reader)).toHaveLength(1);
   const progress = await readDeviceProgress(reader);
   const words = await reader.getVisibleWords();
 
-  await reader.track.locator('a').tap();
+  await reader.tapElement(reader.track.locator('a'));
   await expect(reader.page.getByRole('dialog')).toContainText('Kâğıdın işareti.');
   await reader.closeSheet();
 
@@ -175,7 +173,7 @@ test('leaves progress unchanged when a footnote is read', async ({ openDevice })
 test('finds the position in a version that has a new first chapter', async ({ openDevice }) => {
   await readOnAnotherDevice(openDevice, 3);
   const chapters = [9, 1, 2, 3, 4].map((chapterNumber) => createChapter(chapterNumber));
-  await publishTestBook({ chapters }, 2);
+  await publishReaderBook({ chapters }, 2);
 
   const reader = await readAsUser(openDevice);
 

@@ -31,6 +31,9 @@ const ARABIC_RANGES: CodePointRange[] = [
   [0xfdf2, 0xfdfd],
 ];
 
+// Small capitals, figure styles and other alternates would add a third to the page's size.
+const LATIN_FEATURES = ['ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk'];
+
 interface FontFace {
   path: string;
   ranges: CodePointRange[];
@@ -67,6 +70,8 @@ async function createFontFaceRule({ path, ranges, descriptors }: FontFace): Prom
   );
   const font = await subsetFont(await readFile(path), String.fromCodePoint(...codePoints), {
     targetFormat: 'woff2',
+    noHinting: true,
+    keepFeatures: ranges === LATIN_RANGES ? LATIN_FEATURES : undefined,
   });
   const unicodeRange = ranges.map(
     ([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`,

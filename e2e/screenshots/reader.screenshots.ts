@@ -24,7 +24,7 @@ test('pages and themes', async ({ openDevice, capture, t }) => {
   await reader.closeSheet();
 
   await reader.tapEdge('right');
-  await reader.track.locator('a[data-note-id]').first().dispatchEvent('click');
+  await reader.tapElement(reader.track.locator('a[data-note-id]').first());
   await reader.page.getByRole('dialog').waitFor();
   await capture('note');
   await reader.closeSheet();
@@ -38,7 +38,7 @@ test('pages and themes', async ({ openDevice, capture, t }) => {
   await reader.openChapter('Küçük sözlük');
   while (!(await reader.page.getByText(t('reader.end.title')).isVisible())) {
     await reader.tapEdge('right');
-    await reader.getVisibleWords();
+    await reader.waitForRest();
   }
   await capture('end');
 });

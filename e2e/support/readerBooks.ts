@@ -3,6 +3,7 @@ import { createEpub, type EpubSource } from '../../dev/books/createEpub';
 import { publishBook } from '../../dev/books/publishBook';
 import { writeMediaFile } from '../../dev/media/mediaFiles';
 import { BOOK_FORMAT_VERSION, type BookFile } from '../../src/features/reader/bookFile';
+import { publishTestBook } from './library';
 
 export const BOOK_ID = 'book';
 
@@ -29,9 +30,9 @@ export function createChapter(chapterNumber: number, wordCount = 200): string {
 }
 
 /** Publishes the book `BOOK_ID`: by default, four chapters of about four pages each. */
-export function publishTestBook(source: Partial<EpubSource> = {}, version = 1): Promise<void> {
+export function publishReaderBook(source: Partial<EpubSource> = {}, version = 1): Promise<void> {
   const chapters = [1, 2, 3, 4].map((chapterNumber) => createChapter(chapterNumber));
-  return publishBook(adminFirestore, createEpub({ chapters, ...source }), { id: BOOK_ID, version });
+  return publishTestBook({ id: BOOK_ID, version, chapters, ...source });
 }
 
 /** Publishes `html` as it is, as in a file that did not come from the converter. */

@@ -3,9 +3,8 @@ import type { ReaderThemeName, TextSizeName } from '../../src/features/reader/ap
 import type { Device } from './device';
 import { BOOK_ID } from './readerBooks';
 
-/** Runs in the reader's page: the words that lie wholly inside the viewport, once it is at rest. */
-async function findVisibleWords(track: Element): Promise<string[]> {
-  await Promise.allSettled(track.getAnimations().map((animation) => animation.finished));
+/** Runs in the reader's page: the words that lie wholly inside the viewport. */
+function findVisibleWords(track: Element): string[] {
   const words = [];
   const walker = document.createTreeWalker(track, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
@@ -54,7 +53,14 @@ export class ReaderDriver {
     await this.waitForPage();
   }
 
-  getVisibleWords(): Promise<string[]> {
+  async waitForRest(): Promise<void> {
+    await this.track.evaluate((track) =>
+      Promise.allSettled(track.getAnimations().map((animation) => animation.finished)),
+    );
+  }
+
+  async getVisibleWords(): Promise<string[]> {
+    await this.waitForRest();
     return this.track.evaluate(findVisibleWords);
   }
 
@@ -73,6 +79,12 @@ export class ReaderDriver {
 
   async tap(widthFraction: number): Promise<void> {
     await this.page.touchscreen.tap(...(await this.getPoint(widthFraction)));
+  }
+
+  /** Taps where `element` is drawn. The layer that listens for gestures lies above it. */
+  async tapElement(element: Locator): Promise<void> {
+    await this.waitForRest();
+    await element.tap({ force: true });
   }
 
   async tapEdge(side: 'left' | 'right', tapCount = 1): Promise<void> {

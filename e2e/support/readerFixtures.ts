@@ -1,6 +1,6 @@
 import type { EpubSource } from '../../dev/books/createEpub';
 import { test as baseTest } from './fixtures';
-import { publishTestBook } from './readerBooks';
+import { publishReaderBook } from './readerBooks';
 import { downloadAndRead, type ReaderDriver } from './readerDriver';
 
 export { expect } from '@playwright/test';
@@ -11,7 +11,7 @@ type ReadBook = (source?: Partial<EpubSource>) => Promise<ReaderDriver>;
 export const test = baseTest.extend<{ readBook: ReadBook }>({
   readBook: ({ openDevice }, use) =>
     use(async (source) => {
-      await publishTestBook(source);
+      await publishReaderBook(source);
       return downloadAndRead(await openDevice({ path: null }));
     }),
 });

@@ -20,6 +20,7 @@ export interface OpenedBook extends StoredBook {
   /** What the device knew when the book was opened. */
   startProgress: ReadingProgress | undefined;
   startLocation: BookLocation;
+  startChapter: PageChapter;
 }
 
 /** Reads the book's text only for a position that was saved in another version of it. */
@@ -42,7 +43,12 @@ export async function openBook(
   const startLocation = startProgress
     ? await findLocation(fileStore, { download, manifest }, startProgress)
     : START_LOCATION;
-  return { download, manifest, startProgress, startLocation };
+  const startChapter = await readPageChapter(
+    fileStore,
+    { download, manifest },
+    startLocation.chapterIndex,
+  );
+  return { download, manifest, startProgress, startLocation, startChapter };
 }
 
 /** The index after the last chapter's gives an empty chapter, for the end-of-book page. */

@@ -84,7 +84,8 @@ function createResult(text: string, location: BookLocation, endOffset: number): 
     // An ellipsis replaces the word that the context cuts.
     textBefore: contextStart > 0 ? textBefore.replace(/^\S* ?/, '…') : textBefore.trimStart(),
     matchedText: sliceText(characterOffset, endOffset),
-    textAfter: contextEnd < text.length ? textAfter.replace(/ ?\S*$/, '…') : textAfter.trimEnd(),
+    textAfter:
+      contextEnd < text.length ? textAfter.replace(/[.,;:]? ?\S*$/, '…') : textAfter.trimEnd(),
   };
 }
 

@@ -61,6 +61,7 @@ export function usePageBridge(book: OpenedBook, listeners: PageListeners): PageB
   function openPage(postMessage: (message: string) => void): void {
     sendCommand.current = (command) => postMessage(JSON.stringify(command));
     const labels = { previousPage: t('reader.previousPage'), nextPage: t('reader.nextPage') };
+    sendCommand.current({ type: 'provideChapter', chapter: book.startChapter });
     sendCommand.current({
       type: 'open',
       // The end-of-book page counts as a chapter.

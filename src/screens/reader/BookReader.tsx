@@ -98,12 +98,12 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
               onDecline={navigation.declineOffer}
             />
           )}
-          {hasControls && returnButton}
         </View>
         {hasControls && page && (
           <ControlPanel
             manifest={manifest}
             location={page.anchor}
+            returnButton={returnButton}
             onSlide={navigation.slideTo}
             onOpenContents={() => setOverlay('contents')}
             onOpenAppearance={() => setOverlay('appearance')}

@@ -1,6 +1,6 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ListIcon from 'lucide-react-native/icons/list';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import { LocationLabel } from './LocationLabel';
 interface ControlPanelProps {
   manifest: BookManifest;
   location: BookLocation;
+  returnButton: ReactNode;
   onSlide: (fraction: number) => void;
   onOpenContents: () => void;
   onOpenAppearance: () => void;
@@ -24,6 +25,7 @@ interface ControlPanelProps {
 export function ControlPanel({
   manifest,
   location,
+  returnButton,
   onSlide,
   onOpenContents,
   onOpenAppearance,
@@ -41,6 +43,7 @@ export function ControlPanel({
 
   return (
     <View style={[styles.panel, panelStyle]}>
+      {returnButton && <View style={styles.returnButton}>{returnButton}</View>}
       <LocationLabel manifest={manifest} location={draggedLocation ?? location} />
       <Slider
         label={t('reader.position')}
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.1)',
   },
+  returnButton: { marginBottom: spacing.lg },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -27,4 +27,4 @@ export function ReturnButton({ manifest, origin, onPress }: ReturnButtonProps): 
   );
 }
 
-const styles = StyleSheet.create({ button: { flexShrink: 1, alignSelf: 'center' } });
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });

@@ -19,6 +19,15 @@ export function parseBookHtml(html: string): DocumentFragment {
   return content;
 }
 
+/** Raises the numbers and symbols that refer to notes, where the publisher did so by a style. */
+export function raiseNoteMarkers(content: HTMLElement): void {
+  content.querySelectorAll('a[data-note-id]').forEach((link) => {
+    const isRaised = link.closest('sup') ?? link.querySelector('sup');
+    const hasWord = /\p{Letter}{2}/u.test(link.textContent ?? '');
+    link.classList.toggle('marker', !isRaised && !hasWord);
+  });
+}
+
 /** The paragraphs of `html` as plain text, in which a `<br>` is a line feed. */
 export function getParagraphs(html: string): string[] {
   const content = parseBookHtml(html.replace(/\s+/g, ' '));
@@ -38,16 +47,19 @@ function waitForImage(image: HTMLImageElement): Promise<unknown> {
   });
 }
 
+/** Loads, in each of `styles`, the faces that `text` has a character for. */
+export function loadFonts(styles: string[], text: string): Promise<unknown> {
+  return Promise.all(
+    styles.map((style) => document.fonts.load(`${style} 1em Literata, Amiri`, text)),
+  );
+}
+
 /** Loads the fonts and images that `content` needs, each of which changes its layout. */
 export async function loadResources(content: HTMLElement): Promise<void> {
-  const styles = [
-    'normal',
-    '600',
-    ...(content.querySelector('i, em, cite, .italic') ? ['italic'] : []),
-  ];
-  const characters = [...new Set(content.textContent)].join('');
+  const hasItalics = content.querySelector('i, em, cite, dfn, var, address, .italic') !== null;
+  const arabicLetter = content.textContent?.match(/[\u0600-\u06ff\ufd3e-\ufdfd]/)?.[0] ?? '';
   await Promise.all([
-    ...styles.map((style) => document.fonts.load(`${style} 1em Literata, Amiri`, characters)),
+    loadFonts(['normal', '600', ...(hasItalics ? ['italic'] : [])], `a${arabicLetter}`),
     ...[...content.querySelectorAll('img')].filter((image) => !image.complete).map(waitForImage),
   ]);
 }

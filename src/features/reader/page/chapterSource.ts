@@ -1,17 +1,21 @@
 import type { PageChapter } from '../pageMessages';
 import { postEvent } from './bridge';
 
-const resolversByChapter = new Map<number, (chapter: PageChapter) => void>();
+let latestChapter: PageChapter | undefined;
+let resolveRequest: ((chapter: PageChapter) => void) | undefined;
 
-/** Asks the app for a chapter. If the app cannot read it, the app closes this page. */
+/** Requests must not overlap. If the app cannot read the chapter, the app closes this page. */
 export function requestChapter(chapterIndex: number): Promise<PageChapter> {
+  if (latestChapter?.chapterIndex === chapterIndex) {
+    return Promise.resolve(latestChapter);
+  }
   return new Promise((resolve) => {
-    resolversByChapter.set(chapterIndex, resolve);
+    resolveRequest = resolve;
     postEvent({ type: 'chapterRequested', chapterIndex });
   });
 }
 
 export function receiveChapter(chapter: PageChapter): void {
-  resolversByChapter.get(chapter.chapterIndex)?.(chapter);
-  resolversByChapter.delete(chapter.chapterIndex);
+  latestChapter = chapter;
+  resolveRequest?.(chapter);
 }

@@ -1,5 +1,10 @@
+import type { BookLocation } from '../bookFile';
 import { requestChapter } from './chapterSource';
 import { ChapterView } from './chapterView';
+
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
 
 /**
  * The current chapter and its two neighbours, side by side in one element that is translated to
@@ -22,11 +27,20 @@ export class ChapterTrack {
     if (loadedView) {
       return loadedView;
     }
-    const view = new ChapterView(await requestChapter(chapterIndex));
-    await view.loadResources();
-    this.element.append(view.element);
+    const view = await this.attachChapter(chapterIndex);
     view.measure(this.pageWidth);
-    this.views.set(chapterIndex, view);
+    return view;
+  }
+
+  /** Loads a chapter, and paints the page of `location` before laying out the text after it. */
+  async loadFirstChapter({ chapterIndex, characterOffset }: BookLocation): Promise<ChapterView> {
+    const view = await this.attachChapter(chapterIndex);
+    view.hideBlocksAfterPage(characterOffset);
+    view.measure(this.pageWidth);
+    this.showPage(view, view.getPageIndex(characterOffset), false);
+    await waitForPaint();
+    view.showAllBlocks();
+    view.measure(this.pageWidth);
     return view;
   }
 
@@ -63,6 +77,14 @@ export class ChapterTrack {
   translate(distance: number, isAnimated: boolean): void {
     this.element.classList.toggle('animated', isAnimated);
     this.element.style.transform = `translateX(${distance - this.getX(this.visibleSlot)}px)`;
+  }
+
+  private async attachChapter(chapterIndex: number): Promise<ChapterView> {
+    const view = new ChapterView(await requestChapter(chapterIndex));
+    await view.loadResources();
+    this.element.append(view.element);
+    this.views.set(chapterIndex, view);
+    return view;
   }
 
   private getX(slot: number): number {

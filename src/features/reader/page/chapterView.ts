@@ -1,9 +1,12 @@
 import type { PageChapter, VisiblePage } from '../pageMessages';
 import { findFirstIndex } from './binarySearch';
-import { loadResources, parseBookHtml } from './bookHtml';
+import { loadResources, parseBookHtml, raiseNoteMarkers } from './bookHtml';
 import { TextIndex } from './textIndex';
 
 const EXCERPT_LENGTH = 120;
+
+// More characters than a phone's page holds at the smallest text size.
+const MAX_PAGE_LENGTH = 2500;
 
 /** One chapter, laid out in CSS columns that are each one page. */
 export class ChapterView {
@@ -17,12 +20,30 @@ export class ChapterView {
 
   constructor(readonly chapter: PageChapter) {
     this.columns.append(parseBookHtml(chapter.html));
+    raiseNoteMarkers(this.columns);
     this.element.append(this.highlights, this.columns);
     this.textIndex = new TextIndex(this.columns);
   }
 
   loadResources(): Promise<void> {
     return loadResources(this.columns);
+  }
+
+  /** Takes the blocks that follow the page of `offset` out of the layout, until `showAllBlocks`. */
+  hideBlocksAfterPage(offset: number): void {
+    let startOffset = 0;
+    for (const node of this.columns.childNodes) {
+      if (node instanceof HTMLElement && startOffset > offset + MAX_PAGE_LENGTH) {
+        node.style.display = 'none';
+      }
+      startOffset += node.textContent?.length ?? 0;
+    }
+  }
+
+  showAllBlocks(): void {
+    for (const block of this.columns.children) {
+      block.removeAttribute('style');
+    }
   }
 
   /** Call once `element` is attached, and after each change of size or font. */

@@ -70,8 +70,10 @@ export function listenForGestures(options: GestureOptions): void {
   window.addEventListener('pointercancel', endDrag);
 
   surface.addEventListener('click', (event) => {
-    event.preventDefault();
-    if (hasDragged || options.pressLink(event.target as Element)) {
+    if (
+      hasDragged ||
+      document.elementsFromPoint(event.clientX, event.clientY).some(options.pressLink)
+    ) {
       return;
     }
     const edgeWidth = window.innerWidth * EDGE_WIDTH_FRACTION;

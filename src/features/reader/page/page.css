@@ -11,6 +11,7 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
+#viewport,
 #surface,
 body > main {
   position: fixed;
@@ -19,8 +20,8 @@ body > main {
   contain: strict;
 }
 
-#surface,
-#surface * {
+/* An empty layer above the text that takes every touch, so a book's elements receive no event. */
+#surface {
   touch-action: none;
 }
 
@@ -188,9 +189,14 @@ table {
 }
 
 sup,
-sub {
+sub,
+.marker {
   font-size: 0.7em;
   line-height: 0;
+}
+
+.marker {
+  vertical-align: super;
 }
 
 article hr {

@@ -1,13 +1,15 @@
 import type { BookLocation } from '../bookFile';
-import type { PageAppearance, PageCause, VisiblePage } from '../pageMessages';
+import type { PageAppearance, PageCause } from '../pageMessages';
 import { postEvent } from './bridge';
 import type { ChapterTrack } from './chapterTrack';
 import type { ChapterView } from './chapterView';
 import { applyPageStyle } from './pageStyle';
 
-// A neighbouring chapter is laid out when it is this near, after the turn's animation.
+// A neighbouring chapter is laid out when it is this near.
 const PRELOAD_PAGE_COUNT = 2;
-const PRELOAD_DELAY_MS = 250;
+
+// Work that the next frame does not need waits until the turn's animation has ended.
+const SETTLE_DELAY_MS = 250;
 
 // The fraction of a drag that the page follows at either end of the book.
 const OVERSCROLL_FACTOR = 0.25;
@@ -25,7 +27,8 @@ interface PaginatorOptions {
   track: ChapterTrack;
   chapterCount: number;
   appearance: PageAppearance;
-  onPageShown: (page: VisiblePage, cause: PageCause, view: ChapterView) => void;
+  /** Receives a copy of the visible page's content, once it is at rest. */
+  onPageSettled: (contents: DocumentFragment) => void;
 }
 
 /** Decides which page is shown. Only `goTo` and `turnPage` move the anchor; a layout never does. */
@@ -33,7 +36,7 @@ export class Paginator {
   private current?: CurrentPage;
   private appearance: PageAppearance;
   private queue = Promise.resolve();
-  private preloadTimer?: number;
+  private settleTimer?: number;
 
   constructor(private readonly options: PaginatorOptions) {
     this.appearance = options.appearance;
@@ -42,7 +45,10 @@ export class Paginator {
 
   goTo(location: BookLocation, cause: PageCause, highlightLength?: number): void {
     this.enqueue(async () => {
-      const view = await this.options.track.loadChapter(location.chapterIndex);
+      const { track } = this.options;
+      const view = await (this.current
+        ? track.loadChapter(location.chapterIndex)
+        : track.loadFirstChapter(location));
       const anchorOffset = view.getDrawnOffset(location.characterOffset);
       const pageIndex = view.getPageIndex(anchorOffset);
       this.show({ view, pageIndex, anchorOffset, highlightLength }, cause);
@@ -115,11 +121,15 @@ export class Paginator {
     return neighbour;
   }
 
-  private async preloadNeighbours(): Promise<void> {
+  private async prepareNextTurn(): Promise<void> {
     const { current } = this;
+    if (!current) {
+      return;
+    }
+    // Measures where the next page ends, which the view remembers.
+    current.view.getStartOffset(current.pageIndex + 2);
     for (const step of [1, -1] as const) {
       if (
-        current &&
         countPagesToEdge(current, step) < PRELOAD_PAGE_COUNT &&
         this.hasChapter(current.view.chapter.chapterIndex + step)
       ) {
@@ -137,13 +147,15 @@ export class Paginator {
       view.drawHighlight(anchorOffset, highlightLength);
     }
     this.options.track.showPage(view, pageIndex, cause === 'turn');
-    this.options.onPageShown(visiblePage, cause, view);
+    postEvent({ type: 'pageShown', cause, page: visiblePage });
 
-    clearTimeout(this.preloadTimer);
-    this.preloadTimer = window.setTimeout(
-      () => this.enqueue(() => this.preloadNeighbours()),
-      PRELOAD_DELAY_MS,
-    );
+    clearTimeout(this.settleTimer);
+    this.settleTimer = window.setTimeout(() => {
+      this.options.onPageSettled(
+        view.cloneContents(visiblePage.startOffset, visiblePage.endOffset),
+      );
+      this.enqueue(() => this.prepareNextTurn());
+    }, SETTLE_DELAY_MS);
   }
 }
 
