@@ -46,6 +46,7 @@ export class ReaderDriver {
 
   async waitForPage(): Promise<void> {
     await expect(this.track).toHaveAttribute('style', /translateX/);
+    await expect(this.track.locator('.deferred')).toHaveCount(0);
   }
 
   async restart(): Promise<void> {

@@ -57,6 +57,14 @@ describe('savePosition', () => {
 });
 
 describe('at sign-out', () => {
+  it('leaves no entry of a user whose progress has synced', async () => {
+    saveSyncedProgress(storage, 'ayse', [savePosition(storage, userBook, buildPosition())]);
+
+    await storage.removeUserEntries('ayse');
+
+    expect(storage.listKeys('')).toEqual([]);
+  });
+
   it('keeps unsynced progress and removes the server’s copy', async () => {
     saveSyncedProgress(storage, 'ayse', [buildProgress({ bookId: 'syncedBook' })]);
     savePosition(storage, userBook, buildPosition());

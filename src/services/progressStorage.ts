@@ -40,7 +40,17 @@ export function readProgress(storage: DeviceStorage, userId: string | null): Rea
   return mergeProgress(readUnsyncedProgress(storage, userId), readSyncedProgress(storage, userId));
 }
 
+/** An empty entry is removed, because its key alone would tell who has used the device. */
 function writeUnsyncedProgress(
+  storage: DeviceStorage,
+  userId: string | null,
+  records: ReadingProgress[],
+): void {
+  const entry = getUnsyncedEntry(userId);
+  void (records.length > 0 ? storage.write(entry, records) : storage.remove([entry.key]));
+}
+
+function addUnsyncedProgress(
   storage: DeviceStorage,
   userId: string | null,
   progress: ReadingProgress,
@@ -48,7 +58,7 @@ function writeUnsyncedProgress(
   const otherBooks = readUnsyncedProgress(storage, userId).filter(
     ({ bookId }) => bookId !== progress.bookId,
   );
-  void storage.write(getUnsyncedEntry(userId), [progress, ...otherBooks]);
+  writeUnsyncedProgress(storage, userId, [progress, ...otherBooks]);
 }
 
 /** Records a navigation by the user, and returns the record. */
@@ -60,7 +70,7 @@ export function savePosition(
   // With a slow clock, this device's navigation must still follow the one that it has seen.
   const syncedAt = findProgress(readSyncedProgress(storage, userId), bookId)?.updatedAt ?? 0;
   const progress = { ...position, bookId, updatedAt: Math.max(Date.now(), syncedAt + 1) };
-  writeUnsyncedProgress(storage, userId, progress);
+  addUnsyncedProgress(storage, userId, progress);
   return progress;
 }
 
@@ -75,14 +85,14 @@ export function saveSyncedProgress(
   const unsyncedRecords = readUnsyncedProgress(storage, userId).filter(
     ({ bookId, updatedAt }) => updatedAt > (findProgress(syncedRecords, bookId)?.updatedAt ?? 0),
   );
-  void storage.write(getUnsyncedEntry(userId), unsyncedRecords);
+  writeUnsyncedProgress(storage, userId, unsyncedRecords);
 }
 
 export function removeGuestProgress(storage: DeviceStorage, bookId: string): void {
   const otherBooks = readUnsyncedProgress(storage, null).filter(
     (progress) => progress.bookId !== bookId,
   );
-  void storage.write(getUnsyncedEntry(null), otherBooks);
+  writeUnsyncedProgress(storage, null, otherBooks);
 }
 
 /** Moves the guest's progress to the account, in the books in which the account has none. */
@@ -90,7 +100,7 @@ export function transferGuestProgress(storage: DeviceStorage, userId: string): v
   const accountRecords = readProgress(storage, userId);
   for (const progress of readUnsyncedProgress(storage, null)) {
     if (!findProgress(accountRecords, progress.bookId)) {
-      writeUnsyncedProgress(storage, userId, progress);
+      addUnsyncedProgress(storage, userId, progress);
       removeGuestProgress(storage, progress.bookId);
     }
   }

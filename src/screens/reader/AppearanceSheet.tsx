@@ -34,7 +34,7 @@ export function AppearanceSheet({ isOpen, onClose }: AppearanceSheetProps): Reac
   }));
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('reader.appearance.title')}>
+    <Sheet isDimmed={false} isOpen={isOpen} onClose={onClose} title={t('reader.appearance.title')}>
       <Row role="radiogroup" aria-label={t('reader.appearance.theme')} gap="md" align="stretch">
         {READER_THEME_NAMES.map((name) => (
           <ThemeOption key={name} name={name} isSelected={name === themeName} />

@@ -106,7 +106,10 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
             returnButton={returnButton}
             onSlide={navigation.slideTo}
             onOpenContents={() => setOverlay('contents')}
-            onOpenAppearance={() => setOverlay('appearance')}
+            onOpenAppearance={() => {
+              hideControls();
+              setOverlay('appearance');
+            }}
           />
         )}
       </View>

@@ -35,11 +35,11 @@ export class ChapterTrack {
   /** Loads a chapter, and paints the page of `location` before laying out the text after it. */
   async loadFirstChapter({ chapterIndex, characterOffset }: BookLocation): Promise<ChapterView> {
     const view = await this.attachChapter(chapterIndex);
-    view.hideBlocksAfterPage(characterOffset);
+    const showLaterElements = view.hideElementsAfterPage(characterOffset);
     view.measure(this.pageWidth);
     this.showPage(view, view.getPageIndex(characterOffset), false);
     await waitForPaint();
-    view.showAllBlocks();
+    showLaterElements();
     view.measure(this.pageWidth);
     return view;
   }

@@ -29,21 +29,11 @@ export class ChapterView {
     return loadResources(this.columns);
   }
 
-  /** Takes the blocks that follow the page of `offset` out of the layout, until `showAllBlocks`. */
-  hideBlocksAfterPage(offset: number): void {
-    let startOffset = 0;
-    for (const node of this.columns.childNodes) {
-      if (node instanceof HTMLElement && startOffset > offset + MAX_PAGE_LENGTH) {
-        node.style.display = 'none';
-      }
-      startOffset += node.textContent?.length ?? 0;
-    }
-  }
-
-  showAllBlocks(): void {
-    for (const block of this.columns.children) {
-      block.removeAttribute('style');
-    }
+  /** Takes the elements after the page of `offset` out of the layout, and returns the undo. */
+  hideElementsAfterPage(offset: number): () => void {
+    const laterElements = this.textIndex.findElementsAfter(offset + MAX_PAGE_LENGTH);
+    laterElements.forEach((element) => element.classList.add('deferred'));
+    return () => laterElements.forEach((element) => element.classList.remove('deferred'));
   }
 
   /** Call once `element` is attached, and after each change of size or font. */

@@ -80,6 +80,10 @@ body > main > button {
   widows: 2;
 }
 
+#track .deferred {
+  display: none;
+}
+
 #track > section > aside > mark {
   position: absolute;
   margin: 0 -2px;
@@ -135,7 +139,9 @@ article h3 {
   font-size: 1.15em;
 }
 
-#track > section > article > :first-child {
+#track article > :first-child,
+#track article > div:first-child > :first-child,
+#track article > div:first-child > div:first-child > :first-child {
   margin-top: 0.3em;
 }
 
@@ -160,6 +166,10 @@ dt,
 }
 
 /* A line of verse that wraps is indented, so that it does not read as a new line. */
+.verse:not(.center, .end) {
+  text-indent: 1.2em hanging each-line;
+}
+
 .line {
   display: block;
   margin: 0;

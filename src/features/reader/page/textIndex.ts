@@ -43,6 +43,20 @@ export class TextIndex {
     return undefined;
   }
 
+  /** The outermost elements that start after the character at `offset`. */
+  findElementsAfter(offset: number): Element[] {
+    const elements = [];
+    let node: Node | null = this.getBoundary(offset)[0];
+    for (; node && node !== this.root; node = node.parentNode) {
+      for (let sibling = node.nextSibling; sibling; sibling = sibling.nextSibling) {
+        if (sibling instanceof Element) {
+          elements.push(sibling);
+        }
+      }
+    }
+    return elements;
+  }
+
   private isWhitespace(offset: number): boolean {
     return this.text.charAt(offset).trim() === '';
   }
