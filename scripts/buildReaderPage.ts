@@ -31,12 +31,14 @@ const ARABIC_RANGES: CodePointRange[] = [
   [0xfdf2, 0xfdfd],
 ];
 
-// Small capitals, figure styles and other alternates would add a third to the page's size.
+// Small capitals, figure styles and other alternates would add half to each face's size.
 const LATIN_FEATURES = ['ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk'];
 
 interface FontFace {
   path: string;
   ranges: CodePointRange[];
+  /** The OpenType features to keep; by default, all. */
+  features?: string[];
   descriptors: string;
 }
 
@@ -44,16 +46,19 @@ const FONT_FACES: FontFace[] = [
   {
     path: 'src/assets/fonts/Literata-Regular.ttf',
     ranges: LATIN_RANGES,
+    features: LATIN_FEATURES,
     descriptors: 'font-family:Literata',
   },
   {
     path: 'src/assets/fonts/Literata-SemiBold.ttf',
     ranges: LATIN_RANGES,
+    features: LATIN_FEATURES,
     descriptors: 'font-family:Literata;font-weight:600',
   },
   {
     path: require.resolve('@expo-google-fonts/literata/400Regular_Italic/Literata_400Regular_Italic.ttf'),
     ranges: LATIN_RANGES,
+    features: LATIN_FEATURES,
     descriptors: 'font-family:Literata;font-style:italic',
   },
   {
@@ -64,15 +69,18 @@ const FONT_FACES: FontFace[] = [
   },
 ];
 
-async function createFontFaceRule({ path, ranges, descriptors }: FontFace): Promise<string> {
+async function createFontFaceRule({
+  path,
+  ranges,
+  features,
+  descriptors,
+}: FontFace): Promise<string> {
   const codePoints = ranges.flatMap(([first, last]) =>
     Array.from({ length: last - first + 1 }, (_, index) => first + index),
   );
-  const font = await subsetFont(await readFile(path), String.fromCodePoint(...codePoints), {
-    targetFormat: 'woff2',
-    noHinting: true,
-    keepFeatures: ranges === LATIN_RANGES ? LATIN_FEATURES : undefined,
-  });
+  // Not inline, because @types/subset-font lacks the library's two newer options.
+  const options = { targetFormat: 'woff2', noHinting: true, keepFeatures: features } as const;
+  const font = await subsetFont(await readFile(path), String.fromCodePoint(...codePoints), options);
   const unicodeRange = ranges.map(
     ([first, last]) => `U+${first.toString(16)}-${last.toString(16)}`,
   );

@@ -56,7 +56,11 @@ export function useBookProgress(
       setRemoteProgress(progress);
     }
   });
-  useEffect(() => syncedProgress && receiveProgress(syncedProgress), [syncedProgress]);
+  useEffect(() => {
+    if (syncedProgress) {
+      receiveProgress(syncedProgress);
+    }
+  }, [syncedProgress]);
 
   useEffect(
     () => (userId ? () => void uploadReaderChanges(services, userId) : undefined),

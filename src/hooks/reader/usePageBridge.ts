@@ -56,7 +56,9 @@ export function usePageBridge(book: OpenedBook, listeners: PageListeners): PageB
   // Where the page opens, also when its process has ended and it loads again.
   const currentLocation = useRef(book.startLocation);
 
-  useEffect(() => sendCommand.current?.({ type: 'setAppearance', appearance }), [appearance]);
+  useEffect(() => {
+    sendCommand.current?.({ type: 'setAppearance', appearance });
+  }, [appearance]);
 
   function openPage(postMessage: (message: string) => void): void {
     sendCommand.current = (command) => postMessage(JSON.stringify(command));
