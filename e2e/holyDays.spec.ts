@@ -13,7 +13,7 @@ test('lists upcoming days with both dates and the days remaining', async ({ open
   const { page } = await openDevice(NEW_YEAR);
 
   await expect(getCard(page, /gün sonra/).first()).toHaveText(
-    '4OcaMiraç Kandili26 Recep 14483 gün sonra',
+    '4OcakMiraç Kandili26 Recep 14483 gün sonra',
   );
 });
 

@@ -8,6 +8,8 @@ export type DayTimes = Record<PrayerName, number>;
 
 export type Location = Pick<City, 'latitude' | 'longitude' | 'countryCode'>;
 
+export const MINUTES_PER_DAY = 1440;
+
 /** From this latitude north, `adjustForHighLatitude` applies. */
 export const HIGH_LATITUDE = 44.5;
 

@@ -1,46 +1,64 @@
 import dayjs from 'dayjs';
-import {
-  addDays,
-  countDaysBetween,
-  getDayNumber,
-  MINUTE_MS,
-} from '../../../src/features/common/dates';
+import { DAY_MS, getDayNumber, getUtcDate, MINUTE_MS } from '../../../src/features/common/dates';
 import { getHijriDate, serializeHijriDate } from '../../../src/features/holyDays/hijriCalendar';
 import type { City } from '../../../src/features/prayerTimes/city';
 import { mapPrayerNames, type PrayerDay } from '../../../src/features/prayerTimes/prayerDay';
-import { calculateBaseTimes, HIGH_LATITUDE, type DayTimes, type Location } from './baseTimes';
+import {
+  calculateBaseTimes,
+  HIGH_LATITUDE,
+  MINUTES_PER_DAY,
+  type DayTimes,
+  type Location,
+} from './baseTimes';
 import { CityClock } from './cityClock';
 import { adjustForHighLatitude } from './highLatitude';
 
-/** The summer's estimates depend on one another, so the unit of calculation is a year. */
-function calculateYear(location: Location, firstDate: string): DayTimes[] {
-  const year = Number(firstDate.slice(0, 4));
-  const firstDayNumber = getDayNumber(firstDate);
-  const baseDays = Array.from(
-    { length: countDaysBetween(firstDate, `${year + 1}-01-01`) },
-    (_, index) => calculateBaseTimes(location, firstDayNumber + index),
+function calculateBaseDays(
+  location: Location,
+  firstDayNumber: number,
+  dayCount: number,
+): DayTimes[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    calculateBaseTimes(location, firstDayNumber + index),
   );
-  return location.latitude < HIGH_LATITUDE
-    ? baseDays
-    : adjustForHighLatitude(baseDays, countDaysBetween(firstDate, `${year}-06-21`));
 }
 
-function formatClockTime(instant: number, utcOffsetMinutes: number): string {
-  return new Date(instant + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
+function calculateMonthTimes(location: Location, month: string): DayTimes[] {
+  const firstDayNumber = getDayNumber(`${month}-01`);
+  const dayCount = dayjs(`${month}-01`).daysInMonth();
+  if (location.latitude < HIGH_LATITUDE) {
+    return calculateBaseDays(location, firstDayNumber, dayCount);
+  }
+  // The summer's estimates depend on dates in other months, so they take the whole year.
+  const year = month.slice(0, 4);
+  const yearStart = getDayNumber(`${year}-01-01`);
+  const yearDayCount = getDayNumber(`${year}-12-31`) - yearStart + 1;
+  const firstIndex = firstDayNumber - yearStart;
+  return adjustForHighLatitude(
+    calculateBaseDays(location, yearStart, yearDayCount),
+    getDayNumber(`${year}-06-21`) - yearStart,
+  ).slice(firstIndex, firstIndex + dayCount);
 }
 
-function createPrayerDay(date: string, dayTimes: DayTimes, clock: CityClock): PrayerDay {
-  const utcOffsetMinutes = clock.getUtcOffsetMinutes(date);
-  const utcMidnight = Date.parse(date);
-  const instants = mapPrayerNames((name) => utcMidnight + Math.round(dayTimes[name]) * MINUTE_MS);
+/** Formats as `HH:mm`. A time can lie before 00:00 or after 24:00 of its day. */
+function formatClockTime(minutesAfterMidnight: number): string {
+  const minuteOfDay = (minutesAfterMidnight + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const pad = (part: number): string => String(part).padStart(2, '0');
+  return `${pad(Math.floor(minuteOfDay / 60))}:${pad(minuteOfDay % 60)}`;
+}
+
+function createPrayerDay(dayNumber: number, dayTimes: DayTimes, clock: CityClock): PrayerDay {
+  const date = getUtcDate(dayNumber * DAY_MS);
+  const utcOffsetMinutes = clock.getUtcOffsetMinutes(dayNumber);
+  const utcMinutes = mapPrayerNames((name) => Math.round(dayTimes[name]));
   const hijriDate = getHijriDate(date);
   return {
     date,
-    times: mapPrayerNames((name) => formatClockTime(instants[name], utcOffsetMinutes)),
-    instants,
+    times: mapPrayerNames((name) => formatClockTime(utcMinutes[name] + utcOffsetMinutes)),
+    instants: mapPrayerNames((name) => dayNumber * DAY_MS + utcMinutes[name] * MINUTE_MS),
     utcOffsetMinutes,
-    startsAt: clock.getMidnight(date),
-    endsAt: clock.getMidnight(addDays(date, 1)),
+    startsAt: clock.getMidnight(dayNumber),
+    endsAt: clock.getMidnight(dayNumber + 1),
     hijriDate: hijriDate && serializeHijriDate(hijriDate),
   };
 }
@@ -48,13 +66,11 @@ function createPrayerDay(date: string, dayTimes: DayTimes, clock: CityClock): Pr
 /** Every day of a `YYYY-MM` month, by the method in docs/prayer-times.md. */
 export function calculatePrayerMonth(city: City, month: string): PrayerDay[] {
   const clock = new CityClock(city.timezone);
-  const firstDateOfYear = `${month.slice(0, 4)}-01-01`;
-  const firstDate = `${month}-01`;
-  const firstIndex = countDaysBetween(firstDateOfYear, firstDate);
+  const firstDayNumber = getDayNumber(`${month}-01`);
   // A city east of 180° that keeps the date of the western side, such as Apia, counts past 180°.
-  const isPastDateLine = city.longitude < 0 && clock.getUtcOffsetMinutes(firstDate) >= 12 * 60;
+  const isPastDateLine = city.longitude < 0 && clock.getUtcOffsetMinutes(firstDayNumber) >= 12 * 60;
   const location = isPastDateLine ? { ...city, longitude: city.longitude + 360 } : city;
-  return calculateYear(location, firstDateOfYear)
-    .slice(firstIndex, firstIndex + dayjs(firstDate).daysInMonth())
-    .map((dayTimes, index) => createPrayerDay(addDays(firstDate, index), dayTimes, clock));
+  return calculateMonthTimes(location, month).map((dayTimes, index) =>
+    createPrayerDay(firstDayNumber + index, dayTimes, clock),
+  );
 }

@@ -1,32 +1,32 @@
 import dayjs from 'dayjs';
 import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
-import { addDays, MINUTE_MS } from '../../../src/features/common/dates';
+import { DAY_MS, getUtcDate, MINUTE_MS } from '../../../src/features/common/dates';
 
 dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
 
-/** A zone's offsets by date. A lookup costs more than a day's astronomy, so each is made once. */
+/** A zone's offsets by day. A lookup costs more than a day's astronomy, so each is made once. */
 export class CityClock {
-  private readonly offsetsByDate = new Map<string, number>();
+  private readonly offsetsByDayNumber = new Map<number, number>();
 
   constructor(private readonly timezone: string) {}
 
-  /** The offset at 12:00 UTC of a `YYYY-MM-DD` date. */
-  getUtcOffsetMinutes(date: string): number {
+  /** The offset at 12:00 UTC of a day. */
+  getUtcOffsetMinutes(dayNumber: number): number {
     const offset =
-      this.offsetsByDate.get(date) ??
-      dayjs.tz(Date.parse(`${date}T12:00:00Z`), this.timezone).utcOffset();
-    this.offsetsByDate.set(date, offset);
+      this.offsetsByDayNumber.get(dayNumber) ??
+      dayjs.tz((dayNumber + 0.5) * DAY_MS, this.timezone).utcOffset();
+    this.offsetsByDayNumber.set(dayNumber, offset);
     return offset;
   }
 
-  /** The instant at which `date` begins in the zone. */
-  getMidnight(date: string): number {
-    const offset = this.getUtcOffsetMinutes(date);
-    const hasOffsetChanged = offset !== this.getUtcOffsetMinutes(addDays(date, -1));
+  /** The instant at which a day begins in the zone. */
+  getMidnight(dayNumber: number): number {
+    const offset = this.getUtcOffsetMinutes(dayNumber);
+    const hasOffsetChanged = offset !== this.getUtcOffsetMinutes(dayNumber - 1);
     return hasOffsetChanged
-      ? dayjs.tz(date, this.timezone).valueOf()
-      : Date.parse(date) - offset * MINUTE_MS;
+      ? dayjs.tz(getUtcDate(dayNumber * DAY_MS), this.timezone).valueOf()
+      : dayNumber * DAY_MS - offset * MINUTE_MS;
   }
 }

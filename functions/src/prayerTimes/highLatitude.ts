@@ -1,6 +1,4 @@
-import { IMSAK_ANGLE, REDUCED_NIGHT_ANGLE, type DayTimes } from './baseTimes';
-
-const MINUTES_PER_DAY = 1440;
+import { IMSAK_ANGLE, MINUTES_PER_DAY, REDUCED_NIGHT_ANGLE, type DayTimes } from './baseTimes';
 
 // The day and the night each last at least five hours.
 const MIN_HALF_DAY_MINUTES = 150;

@@ -31,12 +31,12 @@ export function HolyDayCard({ holyDay, isCompact = false }: HolyDayCardProps): R
       style={styles.card}
     >
       <Row gap="md">
-        <Column align="center" style={styles.date}>
+        <Column align="center" style={isCompact ? styles.compactDate : styles.date}>
           <Text variant="title" color="accent">
             {formatDate(holyDay.gregorianDate, 'day')}
           </Text>
-          <Text variant="captionStrong" color="accent">
-            {formatDate(holyDay.gregorianDate, 'shortMonth')}
+          <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.2}>
+            {formatDate(holyDay.gregorianDate, 'month')}
           </Text>
         </Column>
         <Column isFlexible>
@@ -46,7 +46,7 @@ export function HolyDayCard({ holyDay, isCompact = false }: HolyDayCardProps): R
               {formatHolyDayHijriDate(holyDay, language)}
             </Text>
           )}
-          <Text variant="caption" color="secondaryText">
+          <Text variant="caption" color={isCompact ? 'secondaryText' : 'brandText'}>
             {daysRemaining}
           </Text>
         </Column>
@@ -58,5 +58,7 @@ export function HolyDayCard({ holyDay, isCompact = false }: HolyDayCardProps): R
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, paddingLeft: spacing.lg },
-  date: { minWidth: 44 },
+  compactDate: { minWidth: 44 },
+  // Fits the longest month, so that a list's names line up.
+  date: { minWidth: 60 },
 });

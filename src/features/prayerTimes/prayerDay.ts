@@ -26,6 +26,12 @@ export type PrayerDay = z.infer<typeof prayerDaySchema>;
 export function mapPrayerNames<Value>(
   getValue: (name: PrayerName) => Value,
 ): Record<PrayerName, Value> {
-  const entries = PRAYER_NAMES.map((name) => [name, getValue(name)]);
-  return Object.fromEntries(entries) as Record<PrayerName, Value>;
+  return {
+    imsak: getValue('imsak'),
+    sunrise: getValue('sunrise'),
+    noon: getValue('noon'),
+    afternoon: getValue('afternoon'),
+    evening: getValue('evening'),
+    night: getValue('night'),
+  };
 }

@@ -21,7 +21,7 @@ import { useNearestCity } from '../../hooks/prayerTimes/useNearestCity';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme/layout';
+import { radii, spacing } from '../../theme/layout';
 
 export function CityPickerScreen({ route, navigation }: ScreenProps<'CityPicker'>): ReactElement {
   const { t } = useTranslation();
@@ -76,8 +76,8 @@ export function CityPickerScreen({ route, navigation }: ScreenProps<'CityPicker'
       <SectionTitle title={t('prayerTimes.cityPicker.provinces')} />
     </>
   );
-  const searchHeader = (
-    <Text variant="caption" color="secondaryText" align="center">
+  const footnote = (
+    <Text variant="caption" color="secondaryText" align="center" style={styles.footnote}>
       {t(
         cities.error ? 'prayerTimes.cityPicker.searchUnavailable' : 'prayerTimes.cityPicker.credit',
       )}
@@ -102,13 +102,21 @@ export function CityPickerScreen({ route, navigation }: ScreenProps<'CityPicker'
         query={cities}
         scrollResetKey={text}
         gap="xs"
-        header={isSearching ? searchHeader : browsingHeader}
+        header={isSearching ? null : browsingHeader}
         skeleton={<Skeleton height={68} radius={radii.field} />}
-        renderItem={(city) => renderCity(city, isSearching)}
+        renderItem={(city) => (
+          <>
+            {renderCity(city, isSearching)}
+            {city === cities.data?.at(-1) && footnote}
+          </>
+        )}
         emptyState={<NoResultsState onClear={() => setText('')} />}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 0, borderRadius: radii.field } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0, borderRadius: radii.field },
+  footnote: { marginTop: spacing.lg },
+});

@@ -31,8 +31,8 @@ export function DayTable<Day extends PrayerDay>({
   }
 
   return (
-    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-      <Card hasRows>
+    <Card hasRows style={styles.card}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         {days.map((day) => {
           const isToday = day.date === today;
           return (
@@ -45,12 +45,19 @@ export function DayTable<Day extends PrayerDay>({
             </View>
           );
         })}
-      </Card>
-    </ScrollView>
+      </ScrollView>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xxl },
+  card: {
+    flex: 1,
+    marginHorizontal: SCREEN_MARGIN,
+    marginBottom: spacing.md,
+    paddingVertical: 0,
+    overflow: 'hidden',
+  },
+  content: { paddingVertical: spacing.sm },
   row: { marginHorizontal: ROW_INSET, borderRadius: radii.field },
 });

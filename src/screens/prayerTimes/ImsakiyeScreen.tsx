@@ -1,7 +1,7 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { QueryBanner } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -18,13 +18,14 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { DayTable, ROW_INSET } from './DayTable';
 import { ShareCardSheet } from './ShareCardSheet';
 
+const SHORT_DATE_FORMATS = ['day', 'shortMonth', 'shortWeekday'] as const;
 const ICON_SIZE = 18;
 const TIME_COLUMN_WIDTH = 60;
 const MAX_TIME_SCALE = 1.2;
 
-function useTimeColumnStyle(): { minWidth: number } {
+function useTimeColumnStyle(): TextStyle {
   const { fontScale } = useWindowDimensions();
-  return { minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE) };
+  return { flex: 2, minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE) };
 }
 
 function ImsakiyeHeadings(): ReactElement {
@@ -37,7 +38,7 @@ function ImsakiyeHeadings(): ReactElement {
   } as const;
   return (
     <Row aria-hidden gap="sm" style={styles.headings}>
-      <Column isFlexible>
+      <Column style={styles.dayColumn}>
         <Text {...textProps}>{t('prayerTimes.table.day')}</Text>
       </Column>
       <Text {...textProps} style={columnStyle}>
@@ -68,11 +69,11 @@ function ImsakiyeRow({ day, isToday, onPress }: ImsakiyeRowProps): ReactElement 
     imsak: day.times.imsak,
     iftar: day.times.evening,
   });
-  const shortDate = `${formatDate(day.date, 'dayMonth')} ${formatDate(day.date, 'shortWeekday')}`;
+  const shortDate = SHORT_DATE_FORMATS.map((format) => formatDate(day.date, format)).join(' ');
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>
-      <Column isFlexible>
+      <Column style={styles.dayColumn}>
         <Text variant="bodyStrong" color={color}>
           {t('prayerTimes.ramadan.dayNumber', { day: day.dayNumber })}
         </Text>
@@ -133,6 +134,7 @@ const styles = StyleSheet.create({
     paddingLeft: ROW_INSET + spacing.md,
     paddingRight: ROW_INSET + spacing.md + ICON_SIZE + spacing.sm,
   },
+  dayColumn: { flex: 3 },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

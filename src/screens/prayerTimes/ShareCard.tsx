@@ -65,7 +65,7 @@ export function ShareCard({ day, width }: ShareCardProps): ReactElement {
 
   const dayLabel = t('prayerTimes.ramadan.day', { day: day.dayNumber });
   return (
-    <View accessible style={[styles.card, { width, height: CARD_HEIGHT * scale }]}>
+    <View accessible style={[styles.card, { width, height: Math.round(CARD_HEIGHT * scale) }]}>
       <ShareCardArtwork />
       {renderLine('greeting', t('prayerTimes.ramadan.greeting'))}
       {renderLine('city', cityName)}

@@ -14,6 +14,9 @@ import type { City } from '../../features/prayerTimes/city';
 import { useTodayLabel } from '../../hooks/prayerTimes/useTodayLabel';
 import { useLanguage } from '../../hooks/useLanguage';
 
+// A longer name, such as Kahramanmaraş, would break within the word on a small phone.
+const MAX_LARGE_NAME_LENGTH = 10;
+
 export function TimesHeader({ city }: { city: City | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -40,7 +43,7 @@ export function TimesHeader({ city }: { city: City | null }): ReactElement {
             color="brandText"
             numberOfLines={2}
             maxFontSizeMultiplier={1}
-            style={styles.cityName}
+            style={[styles.cityName, cityName.length > MAX_LARGE_NAME_LENGTH && styles.longName]}
           >
             {cityName}
           </Text>
@@ -56,4 +59,8 @@ export function TimesHeader({ city }: { city: City | null }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cityButton: { flex: 1 }, cityName: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  cityButton: { flex: 1 },
+  cityName: { flexShrink: 1 },
+  longName: { fontSize: 24, lineHeight: 32 },
+});

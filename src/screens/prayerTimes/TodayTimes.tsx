@@ -1,15 +1,17 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Countdown } from '../../components/prayerTimes/Countdown';
 import { QueryBanner } from '../../components/QueryView';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { isConnectionError } from '../../features/common/appError';
+import { PRAYER_NAMES } from '../../features/prayerTimes/prayerDay';
 import { getCountdownLabelKey, toRamadanDay } from '../../features/prayerTimes/ramadan';
 import { useCurrentDay } from '../../hooks/prayerTimes/useCurrentDay';
 import { useNextPrayer } from '../../hooks/prayerTimes/useNextPrayer';
@@ -25,7 +27,14 @@ function MissingTimes({ error, refetch }: TopUpState): ReactElement {
     return (
       <SkeletonGroup>
         <Skeleton height={172} radius={radii.card} />
-        <Skeleton height={340} radius={radii.card} />
+        <Card>
+          {PRAYER_NAMES.map((name) => (
+            <Row key={name} justify="space-between" style={styles.skeletonRow}>
+              <Skeleton width="35%" height={20} />
+              <Skeleton width="18%" height={20} />
+            </Row>
+          ))}
+        </Card>
       </SkeletonGroup>
     );
   }
@@ -72,3 +81,5 @@ export function TodayTimes(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ skeletonRow: { height: 44 } });

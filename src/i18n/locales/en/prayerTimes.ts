@@ -36,7 +36,7 @@ export const prayerTimes: typeof tr.prayerTimes = {
     provinces: 'Provinces',
     currentCity: 'Current city',
     searchUnavailable: 'Districts and cities abroad need an internet connection.',
-    credit: 'City data outside Türkiye: GeoNames (geonames.org), CC BY 4.0',
+    credit: 'Cities abroad: GeoNames, CC BY 4.0',
   },
   table: {
     title: 'Monthly times',

@@ -34,7 +34,7 @@ export const prayerTimes = {
     provinces: 'İller',
     currentCity: 'Seçili şehir',
     searchUnavailable: 'İlçeler ve yurt dışındaki şehirler için internet bağlantısı gerekiyor.',
-    credit: 'Yurt dışı şehir verileri: GeoNames (geonames.org), CC BY 4.0',
+    credit: 'Yurt dışı şehirler: GeoNames, CC BY 4.0',
   },
   table: {
     title: 'Aylık vakitler',
