@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TOUCH_SIZE } from '../theme/layout';
@@ -21,12 +21,27 @@ export function Slider({
   isInverted,
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
+  const isSliding = useRef(false);
+
+  // A screen reader's adjustment changes the value without starting or completing a slide.
+  function handleValueChange(value: number): void {
+    (isSliding.current ? onDrag : onRelease)(value);
+  }
+
+  function handleSlidingComplete(value: number): void {
+    isSliding.current = false;
+    onRelease(value);
+  }
+
   return (
     <NativeSlider
       aria-label={label}
       value={fraction}
-      onValueChange={onDrag}
-      onSlidingComplete={onRelease}
+      onSlidingStart={() => {
+        isSliding.current = true;
+      }}
+      onValueChange={handleValueChange}
+      onSlidingComplete={handleSlidingComplete}
       inverted={isInverted}
       tapToSeek
       thumbSize={22}
