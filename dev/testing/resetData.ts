@@ -4,6 +4,10 @@ import { waitUntil } from './waitUntil';
 
 const { FIREBASE_AUTH_EMULATOR_HOST, FIRESTORE_EMULATOR_HOST } = emulatorEnvironment;
 const PROJECT_PATH = `emulator/v1/projects/${PROJECT_ID}`;
+const DOCUMENTS_URL = `http://${FIRESTORE_EMULATOR_HOST}/${PROJECT_PATH}/databases/(default)/documents`;
+
+// After a benchmark, a closed page's backlog of snapshots can block the emulator for minutes.
+const LOCK_TIMEOUT_MS = 240_000;
 
 async function deleteResource(url: string): Promise<void> {
   const response = await fetch(url, { method: 'DELETE' });
@@ -22,9 +26,5 @@ export async function resetData(): Promise<void> {
   }
   await deleteResource(`http://${FIREBASE_AUTH_EMULATOR_HOST}/${PROJECT_PATH}/accounts`);
   // The emulator refuses while a trigger from the previous test holds a lock.
-  await waitUntil(() =>
-    deleteResource(
-      `http://${FIRESTORE_EMULATOR_HOST}/${PROJECT_PATH}/databases/(default)/documents`,
-    ),
-  );
+  await waitUntil(() => deleteResource(DOCUMENTS_URL), LOCK_TIMEOUT_MS);
 }
