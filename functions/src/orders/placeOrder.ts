@@ -13,10 +13,9 @@ import {
 import { firestore, parseDocument } from '../common/database';
 import { queueMail } from '../mail/queueMail';
 import { buildOrderDocument, ORDER_COUNTER_PATH } from './orderDocument';
+import { assertBelowOrderLimit, queryUnconfirmedOrders } from './orderLimit';
 import { buildContractMail, buildOrderNoticeMail } from './orderMails';
 import { parseSellerSettings } from './parseSellerSettings';
-
-const MAX_UNCONFIRMED_ORDER_COUNT = 3;
 
 type OrderSnapshots = Record<
   'order' | 'book' | 'settings' | 'counter' | 'profile',
@@ -38,22 +37,6 @@ async function readSnapshots(
   return { order, book, settings, counter, profile } as OrderSnapshots;
 }
 
-async function assertBelowOrderLimit(transaction: Transaction, buyerId: string): Promise<void> {
-  const limit = MAX_UNCONFIRMED_ORDER_COUNT;
-  const unconfirmedOrders = await transaction.get(
-    firestore
-      .collection('orders')
-      .where('userId', '==', buyerId)
-      .where('status', '==', 'received')
-      .select()
-      .limit(limit),
-  );
-  if (unconfirmedOrders.size >= limit) {
-    const message = `user ${buyerId} already has ${limit} unconfirmed orders`;
-    throw new AppError('tooManyUnconfirmedOrders', message, { limit });
-  }
-}
-
 /** Returns the order's number. Repeating a request returns the number of the first. */
 async function createOrder(
   transaction: Transaction,
@@ -61,7 +44,10 @@ async function createOrder(
   buyer: CurrentUser,
 ): Promise<string> {
   const { orderId, bookId, details, language } = input;
-  const snapshots = await readSnapshots(transaction, input, buyer.id);
+  const [snapshots, unconfirmedOrders] = await Promise.all([
+    readSnapshots(transaction, input, buyer.id),
+    queryUnconfirmedOrders(buyer.id).get(),
+  ]);
   // Checked again here, or an order could be written after the account's erasure has passed.
   if (snapshots.profile.get('status') === 'deleted') {
     throw new AppError('signInRequired', `user ${buyer.id} is deleted`);
@@ -81,7 +67,7 @@ async function createOrder(
   const offer = createOffer(book, settings);
   assertAvailable(book, settings, details.quantity);
   assertOfferUnchanged(offer, input);
-  await assertBelowOrderLimit(transaction, buyer.id);
+  await assertBelowOrderLimit(transaction, unconfirmedOrders, snapshots.counter);
 
   const sequence = (snapshots.counter.get('lastSequence') ?? 0) + 1;
   const placedAt = Date.now();
