@@ -24,14 +24,19 @@ function StoreBookCard({ book }: { book: PaidBook }): ReactElement {
         {book.author}
       </Text>
       <Row isWrapping gap="xs" justify="space-between">
-        <Text variant="figure">{formatPrice(book.priceTry)}</Text>
+        <Text variant="title">{formatPrice(book.priceTry)}</Text>
         <StockBadge stock={book.stock} />
       </Row>
     </CoverCard>
   );
 }
 
-export function StoreList(): ReactElement {
+interface StoreListProps {
+  /** The empty store's action. */
+  onBrowseFreeBooks?: () => void;
+}
+
+export function StoreList({ onBrowseFreeBooks }: StoreListProps): ReactElement {
   const { t } = useTranslation();
   const catalogue = useCatalogue();
   return (
@@ -51,6 +56,12 @@ export function StoreList(): ReactElement {
           icon={Store}
           title={t('orders.store.emptyTitle')}
           message={t('orders.store.emptyMessage')}
+          action={
+            onBrowseFreeBooks && {
+              label: t('orders.store.browseFreeBooks'),
+              onPress: onBrowseFreeBooks,
+            }
+          }
         />
       }
     />

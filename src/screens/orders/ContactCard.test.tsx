@@ -10,7 +10,7 @@ it('opens the dialler with the phone number', async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   renderWithServices(card);
 
-  fireEvent.press(screen.getByRole('button', { name: '02120000000' }));
+  fireEvent.press(screen.getByRole('button', { name: '0212 000 00 00' }));
 
   await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('tel:02120000000'));
 });
@@ -19,7 +19,7 @@ it('says so when the device has no dialler', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
   renderWithServices(card);
 
-  fireEvent.press(screen.getByRole('button', { name: '02120000000' }));
+  fireEvent.press(screen.getByRole('button', { name: '0212 000 00 00' }));
 
   expect(await screen.findByText(tr.errors.linkNotOpened)).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { formatPhone } from '../../features/orders/phone';
 import { spacing } from '../../theme/layout';
 
 interface ContactCardProps {
@@ -35,7 +36,11 @@ export function ContactCard({ name, lines, phone, email }: ContactCardProps): Re
           </Text>
         </Column>
         {!!phone && (
-          <ListRow icon={Phone} title={phone} onPress={() => linkOpening.mutate(`tel:${phone}`)} />
+          <ListRow
+            icon={Phone}
+            title={formatPhone(phone)}
+            onPress={() => linkOpening.mutate(`tel:${phone}`)}
+          />
         )}
         {!!email && (
           <ListRow

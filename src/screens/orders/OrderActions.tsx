@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
@@ -21,7 +22,6 @@ import { WithdrawalSheet } from './WithdrawalSheet';
 function WithdrawalRow({ order, onPress }: { order: Order; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
-  const blocker = useClock((now) => findWithdrawalBlocker(order, now), MINUTE_MS);
   const deadline = getWithdrawalDeadline(order);
   const deadlineText = deadline
     ? t('orders.withdrawal.deadline', { date: formatDate(deadline, 'date') })
@@ -30,8 +30,7 @@ function WithdrawalRow({ order, onPress }: { order: Order; onPress: () => void }
     <ListRow
       icon={Undo2}
       title={t('orders.withdrawal.title')}
-      subtitle={blocker ? t(`errors.${blocker}`) : deadlineText}
-      isDisabled={blocker !== null}
+      subtitle={deadlineText}
       onPress={onPress}
     />
   );
@@ -42,6 +41,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const settings = useFoundationSettings();
+  const withdrawalBlocker = useClock((now) => findWithdrawalBlocker(order, now), MINUTE_MS);
   const [openSheet, setOpenSheet] = useState<'seller' | 'withdrawal' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -58,10 +58,13 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           title={t('orders.seller.contact')}
           onPress={() => setOpenSheet('seller')}
         />
-        {!order.withdrawal && order.status !== 'cancelled' && (
+        {!order.withdrawal && !withdrawalBlocker && (
           <WithdrawalRow order={order} onPress={() => setOpenSheet('withdrawal')} />
         )}
       </Card>
+      {!order.withdrawal && withdrawalBlocker === 'withdrawalPeriodEnded' && (
+        <Banner tone="neutral" message={t('errors.withdrawalPeriodEnded')} />
+      )}
       <Sheet isOpen={openSheet === 'seller'} title={t('orders.seller.title')} onClose={closeSheet}>
         <QueryView query={settings} skeleton={<CardSkeleton />}>
           {(seller) => <SellerCard settings={seller} />}

@@ -28,7 +28,7 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactElement {
       <Text variant="caption" color="secondaryText">
         {t('orders.quantityWithDelivery', { quantity: order.quantity })}
       </Text>
-      <Text variant="figure">{formatPrice(order.totalTry)}</Text>
+      <Text variant="title">{formatPrice(order.totalTry)}</Text>
     </CoverCard>
   );
 }
@@ -60,7 +60,7 @@ export function OrderListCard({ order, showsBuyer, onPress }: OrderListCardProps
         </Text>
       )}
       <Row isWrapping gap="xs" justify="space-between">
-        <Text variant="figure">{formatPrice(order.totalTry)}</Text>
+        <Text variant="title">{formatPrice(order.totalTry)}</Text>
         <StatusBadge status={order.status} />
       </Row>
     </CoverCard>

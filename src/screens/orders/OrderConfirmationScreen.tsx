@@ -28,7 +28,12 @@ export function OrderConfirmationScreen({
     />
   );
   return (
-    <OrderScreen orderId={orderId} title={t('orders.confirmation.title')} footer={footer}>
+    <OrderScreen
+      orderId={orderId}
+      title={t('orders.confirmation.title')}
+      footer={footer}
+      isJustPlaced
+    >
       {(order) => (
         <>
           <Card background="brand">

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import PackageX from 'lucide-react-native/icons/package-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +17,24 @@ interface OrderScreenProps {
   /** Defaults to the order's number. */
   title?: string;
   footer?: ReactNode;
+  /** A new order can reach the subscription after the reply, so it is loading, never missing. */
+  isJustPlaced?: boolean;
   children: (order: Order) => ReactNode;
 }
 
 /** A screen about one live order, with its guest, loading, failed and missing states. */
-export function OrderScreen({ orderId, title, footer, children }: OrderScreenProps): ReactElement {
+export function OrderScreen({
+  orderId,
+  title,
+  footer,
+  isJustPlaced = false,
+  children,
+}: OrderScreenProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const orderQuery = useOrder(orderId);
-  const number = orderQuery.data?.number;
+  const data = isJustPlaced ? (orderQuery.data ?? undefined) : orderQuery.data;
+  const number = data?.number;
   const screenTitle = title ?? (number ? t('orders.title', { number }) : t('orders.detail.title'));
   const skeleton = (
     <>
@@ -36,6 +47,10 @@ export function OrderScreen({ orderId, title, footer, children }: OrderScreenPro
       icon={PackageX}
       title={t('orders.detail.notFoundTitle')}
       message={t('errors.notFound')}
+      action={{
+        label: t('orders.list.title'),
+        onPress: () => navigation.navigate('MyOrders', undefined, { pop: true }),
+      }}
     />
   );
 
@@ -43,7 +58,7 @@ export function OrderScreen({ orderId, title, footer, children }: OrderScreenPro
     <BuyerGate title={screenTitle}>
       {() => (
         <Screen header={<ScreenHeader title={screenTitle} />} footer={footer}>
-          <QueryView query={orderQuery} skeleton={skeleton}>
+          <QueryView query={{ ...orderQuery, data }} skeleton={skeleton}>
             {(order) => (order ? children(order) : missingState)}
           </QueryView>
         </Screen>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Order } from '../../features/orders/order';
 import { useFormatPrice } from '../../hooks/orders/useFormatPrice';
@@ -12,12 +13,20 @@ export function PaymentCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const formatPrice = useFormatPrice();
   const { data: settings } = useFoundationSettings();
+  const instructions = settings?.paymentInstructions || t('orders.payment.seeContract');
   return (
     <Card>
       <Text role="heading" variant="heading">
         {t('orders.payment.title')}
       </Text>
-      <Text selectable>{settings?.paymentInstructions || t('orders.payment.seeContract')}</Text>
+      {/* A line each, because iOS copies a selectable text only as a whole, and an IBAN is one line. */}
+      <Column>
+        {instructions.split('\n').map((line, index) => (
+          <Text key={index} selectable>
+            {line || ' '}
+          </Text>
+        ))}
+      </Column>
       <DetailRow label={t('orders.payment.amount')} value={formatPrice(order.totalTry)} />
       <DetailRow label={t('orders.payment.reference')} value={order.number} />
     </Card>

@@ -28,7 +28,7 @@ function BookSummary({ book }: { book: PaidBook }): ReactElement {
       <Card>
         <Row isWrapping gap="sm" justify="space-between">
           <Column>
-            <Text variant="figure">{formatPrice(book.priceTry)}</Text>
+            <Text variant="title">{formatPrice(book.priceTry)}</Text>
             <Text variant="caption" color="secondaryText">
               {t('orders.store.priceIncludes')}
             </Text>

@@ -29,6 +29,7 @@ export const orders: typeof tr.orders = {
     priceNote: 'Prices include VAT and delivery within Turkey.',
     emptyTitle: 'No books for sale',
     emptyMessage: 'The foundation’s publications appear here when they go on sale.',
+    browseFreeBooks: 'See the free books',
     priceIncludes: 'VAT and delivery included',
     order: 'Order',
   },

@@ -28,6 +28,7 @@ export const orders = {
     priceNote: 'Fiyatlara KDV ve Türkiye içi kargo dâhildir.',
     emptyTitle: 'Satışta kitap yok',
     emptyMessage: 'Vakfın yayınları satışa çıktığında burada görünür.',
+    browseFreeBooks: 'Ücretsiz kitaplara bak',
     priceIncludes: 'KDV ve kargo dâhil',
     order: 'Sipariş ver',
   },
