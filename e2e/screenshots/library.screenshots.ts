@@ -1,8 +1,11 @@
 import { adminFirestore } from '../../dev/admin';
 import { KEY_PREFIXES } from '../../dev/media/mediaSettings';
+import { seedAudio } from '../../dev/seed/audio';
 import { seedLibrary } from '../../dev/seed/library';
 import { runSeeds } from '../../dev/seed/seedContext';
+import { getRecordingCard, showRecordings } from '../support/audio';
 import { downloadBook, getBookButton, publishTestBook } from '../support/library';
+import { ReaderDriver } from '../support/readerDriver';
 import { expect, test } from '../support/screenshotFixtures';
 
 const TITLE = 'Bir Kitabın Yolculuğu';
@@ -40,6 +43,27 @@ test('the list', async ({ openDevice, capture, t }) => {
   await device.restart();
   await expect(page.getByText(t('common.offline'))).toBeVisible();
   await capture('offline');
+});
+
+test('the list while reading and listening', async ({ openDevice, capture, t }) => {
+  await runSeeds([seedLibrary, seedAudio]);
+  const device = await openDevice({ path: '/library' });
+  const reader = new ReaderDriver(device);
+  await downloadBook(device, TITLE);
+  await getBookButton(device, 'read', TITLE).click();
+  await reader.waitForPage();
+  await reader.tapEdge('right', 5);
+  await reader.close();
+  await showRecordings(device);
+  await getRecordingCard(device, 'Sabah ezgisi').click();
+  await device.page.getByRole('tab', { name: t('library.segments.freeBooks') }).click();
+  await getBookButton(device, 'download', 'Atölye Şiirleri').click();
+  await expect(device.page.getByText(/·\s%?[2-9]\d/)).toBeVisible();
+  await capture('reading-and-listening');
+
+  await device.open('/books/making-of-a-book');
+  await expect(reader.getButton(t('library.continueReading'))).toBeVisible();
+  await capture('detail-reading', { isFullHeight: true });
 });
 
 test('a book’s details', async ({ openDevice, capture, t }) => {

@@ -63,17 +63,18 @@ function SkipButton({
   direction,
 }: PlayerControlsProps & { direction: -1 | 1 }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const controller = usePlaybackController();
   const labelKey = direction < 0 ? 'audio.skipBackward' : 'audio.skipForward';
   return (
     <Touchable
       aria-label={t(labelKey, { seconds: SKIP_INTERVAL_SEC })}
       onPress={() => controller.seekTo(playback.positionSec + direction * SKIP_INTERVAL_SEC)}
-      style={styles.button}
+      style={[styles.button, { backgroundColor: colors.controlBackground }]}
     >
-      <Icon glyph={direction < 0 ? RotateCcw : RotateCw} size={40} />
-      <Text variant="label" color="brandText" allowFontScaling={false} style={styles.skipLabel}>
-        {SKIP_INTERVAL_SEC}
+      <Icon glyph={direction < 0 ? RotateCcw : RotateCw} size={20} />
+      <Text variant="label" color="brandText" allowFontScaling={false}>
+        {t('audio.seconds', { seconds: SKIP_INTERVAL_SEC })}
       </Text>
     </Touchable>
   );
@@ -102,12 +103,12 @@ export function PlayerControls({ playback }: PlayerControlsProps): ReactElement 
         <Banner tone="error" message={t(isOnline ? 'errors.playbackFailed' : 'errors.offline')} />
       )}
       <SeekBar playback={playback} />
-      <Row gap="lg" justify="center">
+      <Row gap="xxl" justify="center">
         <SkipButton playback={playback} direction={-1} />
         <Touchable
           aria-label={t(action.labelKey)}
           onPress={() => controller.toggle(record)}
-          style={[styles.button, { backgroundColor: colors.brand }]}
+          style={[styles.button, styles.mainButton, { backgroundColor: colors.brand }]}
         >
           <Icon glyph={action.icon} color="textOnBrand" size={30} isFilled={status !== 'failed'} />
         </Touchable>
@@ -120,11 +121,11 @@ export function PlayerControls({ playback }: PlayerControlsProps): ReactElement 
 const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'] },
   button: {
-    width: 72,
-    height: 72,
+    width: 64,
+    height: 64,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  skipLabel: { position: 'absolute' },
+  mainButton: { width: 76, height: 76 },
 });

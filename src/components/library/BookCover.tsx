@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import type { Book } from '../../features/library/book';
 import { useMediaUrl } from '../../hooks/library/useMediaUrl';
 import { coverColors } from '../../theme/coverColors';
@@ -9,6 +9,8 @@ import { fonts } from '../../theme/typography';
 export const COVER_ASPECT_RATIO = 9 / 13;
 export const LIST_COVER_WIDTH = 72;
 
+const NARROW_LIST_COVER_WIDTH = 52;
+const NARROW_WINDOW_WIDTH = 340;
 const MIN_WIDTH_WITH_AUTHOR = 110;
 
 // Literata's letters average about 0.6 em.
@@ -16,6 +18,7 @@ const LETTER_WIDTH_EM = 0.62;
 
 interface BookCoverProps {
   book: Pick<Book, 'title' | 'author' | 'coverKey'>;
+  /** Defaults to a list's width, which is smaller where the text beside it needs the room. */
   width?: number;
 }
 
@@ -34,7 +37,10 @@ function getTitleFontSize(title: string, lineWidth: number): number {
  * The image lies over a typographic cover, which therefore shows while the image loads, and
  * wherever it is missing or fails. Screen readers skip it: the title is always beside it.
  */
-export function BookCover({ book, width = LIST_COVER_WIDTH }: BookCoverProps): ReactElement {
+export function BookCover({ book, width: fixedWidth }: BookCoverProps): ReactElement {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isNarrow = windowWidth / fontScale < NARROW_WINDOW_WIDTH;
+  const width = fixedWidth ?? (isNarrow ? NARROW_LIST_COVER_WIDTH : LIST_COVER_WIDTH);
   const imageUrl = useMediaUrl(book.coverKey);
   const padding = width * 0.11;
   const fontSize = getTitleFontSize(book.title, width - 2 * padding);

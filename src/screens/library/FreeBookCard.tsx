@@ -85,10 +85,10 @@ export function FreeBookCard({ book }: { book: FreeBook }): ReactElement {
           <BookCover book={book} />
           <Column gap="md" isFlexible>
             <Column>
-              <Text variant="heading" numberOfLines={3}>
+              <Text variant="heading" numberOfLines={3} style={styles.label}>
                 {book.title}
               </Text>
-              <Text variant="caption" color="secondaryText" numberOfLines={2}>
+              <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.label}>
                 {book.author}
               </Text>
             </Column>
@@ -119,5 +119,7 @@ export function FreeBookCardSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 14, gap: spacing.md },
+  // An Arabic title would otherwise align right, away from its cover.
+  label: { textAlign: 'left' },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
 });

@@ -11,6 +11,7 @@ export const audio: typeof tr.audio = {
   openPlayer: 'Open the player: {{title}}',
   recordLabel: '{{action}}: {{title}}, {{speaker}}, {{duration}}',
   seek: 'Position in the recording',
+  seconds: '{{seconds}} s',
   skipBackward: 'Back {{seconds}} seconds',
   skipForward: 'Forward {{seconds}} seconds',
   statuses: {

@@ -9,6 +9,7 @@ export const audio = {
   openPlayer: 'Oynatıcıyı aç: {{title}}',
   recordLabel: '{{action}}: {{title}}, {{speaker}}, {{duration}}',
   seek: 'Kayıttaki yeriniz',
+  seconds: '{{seconds}} sn',
   skipBackward: '{{seconds}} saniye geri',
   skipForward: '{{seconds}} saniye ileri',
   statuses: {
