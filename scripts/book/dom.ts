@@ -71,6 +71,10 @@ export function isLineBreak(node: AnyNode | null): boolean {
   return !!node && isTag(node) && node.name === 'br';
 }
 
+export function isVerseLine(node: AnyNode | null): boolean {
+  return !!node && isTag(node) && hasToken(node.attribs.class, 'line');
+}
+
 export function getLabel(node: AnyNode | null | undefined): string {
   return node ? collapseWhitespace(textContent(node)) : '';
 }

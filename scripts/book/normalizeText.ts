@@ -1,16 +1,12 @@
 import { Element, isTag, isText, Text, type AnyNode, type ParentNode } from 'domhandler';
 import { append, appendChild, prepend, removeElement, replaceElement, textContent } from 'domutils';
-import { hasToken, isBlock, isLineBreak, TABLE_CELL_TAGS, TABLE_GROUP_TAGS } from './dom';
+import { isBlock, isLineBreak, isVerseLine, TABLE_CELL_TAGS, TABLE_GROUP_TAGS } from './dom';
 
 // Unlike \s, this leaves no-break spaces alone. NUL is included because an HTML parser drops it.
 const COLLAPSIBLE_WHITESPACE = /[ \t\r\n\f\0]+/g;
 
 function endsLine(node: AnyNode | null): boolean {
   return isBlock(node) || isLineBreak(node) || isVerseLine(node);
-}
-
-function isVerseLine(node: AnyNode | null): boolean {
-  return !!node && isTag(node) && hasToken(node.attribs.class, 'line');
 }
 
 function collapseText(node: Text, isParentBlock: boolean): void {
@@ -41,6 +37,21 @@ function wrapTextOutsideCells(tableGroup: Element): void {
   }
 }
 
+function endsWithLineFeed(node: AnyNode): boolean {
+  return textContent(node).endsWith('\n');
+}
+
+function addLineFeeds(element: Element): void {
+  if (!isLineBreak(element) && element.prev && !endsWithLineFeed(element.prev)) {
+    prepend(element, new Text('\n'));
+  }
+  // A line of verse may get its line feed from its own <br>, or from the end of its stanza.
+  const hasLineFeed = isVerseLine(element) && (!element.next || endsWithLineFeed(element));
+  if (!hasLineFeed) {
+    append(element, new Text('\n'));
+  }
+}
+
 function normalizeChildren(parent: ParentNode): void {
   if (isTag(parent) && TABLE_GROUP_TAGS.includes(parent.name)) {
     wrapTextOutsideCells(parent);
@@ -50,10 +61,7 @@ function normalizeChildren(parent: ParentNode): void {
   for (const element of parent.children.filter(isTag)) {
     normalizeChildren(element);
     if (endsLine(element)) {
-      if (!isLineBreak(element) && element.prev && !textContent(element.prev).endsWith('\n')) {
-        prepend(element, new Text('\n'));
-      }
-      append(element, new Text('\n'));
+      addLineFeeds(element);
     }
   }
 }
@@ -64,7 +72,7 @@ function normalizeChildren(parent: ParentNode): void {
  */
 export function normalizeText(root: ParentNode): void {
   normalizeChildren(root);
-  if (!textContent(root).endsWith('\n')) {
+  if (!endsWithLineFeed(root)) {
     appendChild(root, new Text('\n'));
   }
 }

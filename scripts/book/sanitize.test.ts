@@ -59,7 +59,9 @@ describe('verse', () => {
     ['<pre>', '<pre>bir\niki</pre>', ''],
     ['white-space', '<p class="poem">bir\niki</p>', '.poem { white-space: pre-line }'],
   ])('keeps line breaks made with %s', async (_method, body, css) => {
-    expect((await convertChapter(body, { css })).html).toMatch(/class="verse">bir<br>\niki</);
+    expect((await convertChapter(body, { css })).html).toContain(
+      'class="verse"><span class="line">bir<br>\n</span><span class="line">iki</span>',
+    );
   });
 
   it('keeps lines that the style sheet draws as blocks', async () => {
@@ -67,7 +69,7 @@ describe('verse', () => {
       css: '.poem span { display: block }',
     });
 
-    expect(html).toBe('<p><span class="line">bir</span>\n<span class="line">iki</span>\n</p>\n');
+    expect(html).toBe('<p><span class="line">bir</span>\n<span class="line">iki</span></p>\n');
   });
 });
 

@@ -8,13 +8,22 @@ describe('long chapters', () => {
   it.each([
     ['paragraphs', wrapLines('p')],
     ['nested sections', `<section><div>${wrapLines('p')}</div></section>`],
-    ['one stanza', `<p>${lines.join('<br/>')}</p>`],
+    ['one paragraph with line breaks', `<p>${lines.join('<br/>')}</p>`],
   ])('splits %s between lines, with no text lost', async (_structure, body) => {
     const { chapters } = await convertBook({ chapters: [body] });
 
     expect(chapters).toHaveLength(3);
     expect(Math.max(...chapters.map(({ text }) => text.length))).toBeLessThanOrEqual(40_000);
     expect(chapters.flatMap(({ text }) => text.trim().split('\n'))).toEqual(lines);
+  });
+
+  it('splits a long poem between its lines', async () => {
+    const verses = lines.map((line) => line.slice(0, 60).trim());
+
+    const { chapters } = await convertBook({ chapters: [`<p>${verses.join('<br/>')}</p>`] });
+
+    expect(chapters).toHaveLength(2);
+    expect(chapters.flatMap(({ text }) => text.trim().split('\n'))).toEqual(verses);
   });
 
   it('splits before a heading, and adds no contents entry', async () => {

@@ -5,6 +5,7 @@ import {
   HEADING_TAGS,
   isBlock,
   isLineBreak,
+  isVerseLine,
   TABLE_CELL_TAGS,
   visitNodes,
 } from './dom';
@@ -37,7 +38,8 @@ function getBoundaryKind(node: AnyNode): Boundary['kind'] | null {
     return isHeading(node) ? 'heading' : 'block';
   }
   // The node between them is the break's line feed.
-  return isLineBreak(node.prev?.prev ?? null) ? 'line' : null;
+  const followsLineBreak = isLineBreak(node.prev?.prev ?? null);
+  return followsLineBreak || isVerseLine(node) ? 'line' : null;
 }
 
 function listBoundaries(root: ParentNode): { boundaries: Boundary[]; length: number } {

@@ -1,5 +1,5 @@
 import { Element, isText, Text } from 'domhandler';
-import { filter, prepend, removeElement, textContent } from 'domutils';
+import { appendChild, filter, prepend, removeElement, textContent } from 'domutils';
 import type { BookClassName } from '../../src/features/reader/bookFile';
 import type { Archive } from './archive';
 import { computeStyles, type Declarations } from './cascade';
@@ -42,6 +42,19 @@ function isStanza(element: Element): boolean {
   );
 }
 
+/** Gives each line an element, so that the reader can indent the part of it that wraps. */
+function wrapLines(stanza: Element): void {
+  let line: Element | null = null;
+  for (const node of [...stanza.children]) {
+    if (!line) {
+      line = new Element('span', { class: 'line' satisfies BookClassName });
+      prepend(node, line);
+    }
+    appendChild(line, node);
+    line = isLineBreak(node) ? null : line;
+  }
+}
+
 function startsRightToLeft(element: Element): boolean {
   return /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(textContent(element));
 }
@@ -78,6 +91,10 @@ export function applyStyles(archive: Archive, document: SpineDocument): void {
     if (style.direction) {
       element.attribs.dir = style.direction;
     }
-    element.attribs.class = getClassNames(element, style).join(' ');
+    const classNames = getClassNames(element, style);
+    element.attribs.class = classNames.join(' ');
+    if (classNames.includes('verse') && !classNames.includes('center')) {
+      wrapLines(element);
+    }
   }
 }

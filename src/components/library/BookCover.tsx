@@ -29,7 +29,7 @@ function pickBackgroundColor(title: string): string | undefined {
 
 /** The largest size at which the title's longest word fits on a line. */
 function getTitleFontSize(title: string, lineWidth: number): number {
-  const letterCount = Math.max(7, ...title.split(' ').map((word) => word.length));
+  const letterCount = Math.max(7, ...title.split(/[\s-]/).map((word) => word.length));
   return lineWidth / (letterCount * LETTER_WIDTH_EM);
 }
 
@@ -66,12 +66,15 @@ export function BookCover({ book, width: fixedWidth }: BookCoverProps): ReactEle
         // The key stops a recycled row from showing the previous book's image.
         <Image key={imageUrl} source={{ uri: imageUrl }} style={StyleSheet.absoluteFill} />
       )}
+      <View style={[StyleSheet.absoluteFill, styles.edge]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: COVER_ASPECT_RATIO, overflow: 'hidden', borderRadius: radii.small },
+  // Sets a white cover apart from a white card.
+  edge: { borderWidth: 1, borderColor: coverColors.edge, borderRadius: radii.small },
   labels: { flex: 1, justifyContent: 'space-between' },
   title: { fontFamily: fonts.serifStrong, color: coverColors.text },
   author: { fontFamily: fonts.serif, fontSize: 11, lineHeight: 15, color: coverColors.text },

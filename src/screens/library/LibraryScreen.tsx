@@ -35,7 +35,7 @@ export function LibraryScreen(): ReactElement {
   );
   return (
     <Screen header={header} hasList>
-      {segment === 'store' && <StoreList />}
+      {segment === 'store' && <StoreList onBrowseFreeBooks={() => setSegment('freeBooks')} />}
       {segment === 'freeBooks' && <FreeBookList onBrowseStore={() => setSegment('store')} />}
       {segment === 'audio' && <AudioList onBrowseBooks={() => setSegment('freeBooks')} />}
     </Screen>
