@@ -2,6 +2,7 @@ import { adminFirestore } from '../../../dev/admin';
 import { readOrder, saveOrder } from '../../../dev/testing/orderFixtures';
 import { sampleDetails } from '../../../dev/testing/orderSamples';
 import { resetData } from '../../../dev/testing/resetData';
+import { formatPhone } from '../../../src/features/orders/phone';
 import { anonymiseUserOrders } from './anonymiseUserOrders';
 import { changeOrderStatus } from './changeOrderStatus';
 
@@ -11,7 +12,7 @@ const { fullName, phone, address, city } = sampleDetails;
 async function findPersonalData() {
   const { docs } = await adminFirestore.collection('orders').get();
   const storedText = JSON.stringify(docs.map((snapshot) => snapshot.data()));
-  const personalData = [buyer.id, buyer.email, fullName, phone, address, city];
+  const personalData = [buyer.id, buyer.email, fullName, phone, formatPhone(phone), address, city];
   return personalData.filter((value) => storedText.includes(value));
 }
 

@@ -4,6 +4,7 @@ import type { Language } from '../common/schemas';
 import { calculateTotal, formatPrice } from './money';
 import type { Offer } from './offer';
 import type { OrderDetails } from './orderForms';
+import { formatPhone } from './phone';
 
 const sectionSchema = z.object({ id: z.string(), heading: z.string(), text: z.string() });
 
@@ -53,17 +54,16 @@ interface ContractFacts {
 export function buildContract({ offer, details, email, language }: ContractFacts): Contract {
   const t = getTranslator(language);
   const values = {
-    seller: offer.seller,
+    seller: { ...offer.seller, phone: formatPhone(offer.seller.phone) },
     bookTitle: offer.bookTitle,
     bookAuthor: offer.bookAuthor,
     quantity: details.quantity,
     price: formatPrice(offer.priceTry, language),
     total: formatPrice(calculateTotal(offer.priceTry, details.quantity), language),
   };
+  const { fullName, address, city, phone } = details;
   // Joined instead of interpolated, so that nothing the buyer types is read as a placeholder.
-  const buyerText = [details.fullName, details.address, details.city, details.phone, email].join(
-    '\n',
-  );
+  const buyerText = [fullName, address, city, formatPhone(phone), email].join('\n');
 
   return {
     version: offer.contractVersion,
