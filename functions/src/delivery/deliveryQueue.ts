@@ -1,4 +1,9 @@
-import { Timestamp, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  Timestamp,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
 import { warn, error as logError } from 'firebase-functions/logger';
 import { MINUTE_MS } from '../../../src/features/common/dates';
 import { firestore, type DocumentWriter } from '../common/database';
@@ -8,6 +13,8 @@ export const MAX_ATTEMPT_COUNT = 12;
 /** Longer than any one attempt, so that two attempts at one job never overlap. */
 const FIRST_RETRY_DELAY_MS = 2 * MINUTE_MS;
 const RETRY_PAGE_SIZE = 20;
+/** Another attempt has claimed or finished the job since it was read. */
+const LOST_CLAIM_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 
 export interface DeliveryJob {
   id: string;
@@ -40,22 +47,29 @@ export function enqueueJob(
  * Schedules the next attempt before this one starts. A duplicate event then finds the job not
  * due, and an attempt that crashes is still retried.
  */
-function claimJob(
+async function claimJob(
   reference: DocumentReference,
   now: number,
 ): Promise<{ job: DeliveryJob; attemptNumber: number } | null> {
-  return firestore.runTransaction(async (transaction) => {
-    const data = (await transaction.get(reference)).data();
-    if (!data || data.nextAttemptAt.toMillis() > now) {
+  const snapshot = await reference.get();
+  const data = snapshot.data();
+  if (!data || data.nextAttemptAt.toMillis() > now) {
+    return null;
+  }
+  const attemptNumber = data.attemptCount + 1;
+  const nextAttemptAt = Timestamp.fromMillis(now + FIRST_RETRY_DELAY_MS * 2 ** data.attemptCount);
+  try {
+    await reference.update(
+      { attemptCount: attemptNumber, nextAttemptAt },
+      { lastUpdateTime: snapshot.updateTime },
+    );
+  } catch (error) {
+    if (LOST_CLAIM_CODES.includes((error as { code: GrpcStatus }).code)) {
       return null;
     }
-    const attemptNumber = data.attemptCount + 1;
-    transaction.update(reference, {
-      attemptCount: attemptNumber,
-      nextAttemptAt: Timestamp.fromMillis(now + FIRST_RETRY_DELAY_MS * 2 ** data.attemptCount),
-    });
-    return { job: { id: reference.id, userId: data.userId, payload: data.payload }, attemptNumber };
-  });
+    throw error;
+  }
+  return { job: { id: reference.id, userId: data.userId, payload: data.payload }, attemptNumber };
 }
 
 /** Makes one attempt if the job is due. A job that fails its last attempt is dropped. */

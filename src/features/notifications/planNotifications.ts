@@ -19,11 +19,16 @@ import {
 import {
   DEFAULT_HOLY_DAY_REMINDERS,
   getLocalTimeOfDay,
+  HOLY_DAY_REMINDERS,
   type HolyDayReminders,
 } from './reminderTimes';
 
 /** notifee's documented limit on Android; iOS allows 64. */
 export const MAX_PLANNED_COUNT = 50;
+
+const MAX_REMINDER_LEAD_DAY_COUNT = Math.max(
+  ...HOLY_DAY_REMINDERS.map(({ daysBefore }) => daysBefore),
+);
 
 export interface PlanInput {
   now: number;
@@ -76,12 +81,17 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
   const isDeliverable = ({ type, deliverAt }: PlannedNotification): boolean =>
     deliverAt > now && isNotificationAllowed(settings, type, getLocalTimeOfDay(deliverAt));
 
-  const [nextHolyDayReminders = [], ...laterHolyDayReminders] = input.holyDays
-    .map((holyDay) => {
-      const reminders = input.remindersByHolyDayId[holyDay.id] ?? DEFAULT_HOLY_DAY_REMINDERS;
-      return createHolyDayReminders(holyDay, reminders, language).filter(isDeliverable);
-    })
-    .filter((reminders) => reminders.length > 0);
+  const listReminders = (holyDay: HolyDay): PlannedNotification[] => {
+    const enabledReminders = input.remindersByHolyDayId[holyDay.id] ?? DEFAULT_HOLY_DAY_REMINDERS;
+    return createHolyDayReminders(holyDay, enabledReminders, language).filter(isDeliverable);
+  };
+
+  const nextHolyDay = input.holyDays.find((holyDay) => listReminders(holyDay).length > 0);
+  const nextHolyDayReminders = nextHolyDay ? listReminders(nextHolyDay) : [];
+  const lastRelevantDate = addDays(getLocalDate(now), PLAN_DAY_COUNT + MAX_REMINDER_LEAD_DAY_COUNT);
+  const otherHolyDays = input.holyDays.filter(
+    (holyDay) => holyDay !== nextHolyDay && holyDay.gregorianDate <= lastRelevantDate,
+  );
 
   const otherReminders = [
     ...listUpcomingPrayers(input.prayerDays, now).map((prayer) =>
@@ -89,7 +99,7 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
     ),
     ...createSayingReminders(input),
     ...input.activeReadings.flatMap((reading) => createSectionReminders(reading, language)),
-    ...laterHolyDayReminders.flat(),
+    ...otherHolyDays.flatMap(listReminders),
   ]
     .filter((reminder) => isInPlanPeriod(reminder.deliverAt, now) && isDeliverable(reminder))
     .sort(compareByDeliveryTime)
