@@ -20,7 +20,7 @@ test('settings', async ({ openDevice, capture, t }) => {
   const { page } = device;
   await page.getByRole('switch', { name: t('notifications.types.dailySaying.title') }).click();
   await page.getByRole('switch', { name: t('notifications.quietHours.title') }).click();
-  await page.getByRole('button', { name: t('notifications.quietHours.end') }).click();
+  await page.getByRole('button', { name: `${t('notifications.quietHours.end')}, 06:00` }).click();
   await page.locator('input[type=time]').fill('07:30');
   await capture('time-picker');
 
