@@ -50,6 +50,7 @@ export class ReaderDriver {
   }
 
   async restart(): Promise<void> {
+    await this.waitForRest();
     await this.device.restart();
     await this.waitForPage();
   }
