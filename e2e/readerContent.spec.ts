@@ -71,6 +71,22 @@ test.describe('jumps', () => {
   });
 });
 
+test('opens a damaged book where it was left, once it is downloaded again', async ({
+  readBook,
+  t,
+}) => {
+  const reader = await readBook();
+  await reader.openChapter('Bölüm 2');
+  await reader.restartWithoutFiles();
+  await expect(reader.page.getByRole('alert')).toHaveText(t('errors.downloadDamaged'));
+
+  await reader.page
+    .getByRole('button', { name: t('library.downloadWithSize', { size: '' }) })
+    .click();
+
+  await reader.expectWord('c2w0');
+});
+
 test.describe('appearance', () => {
   test('keeps the theme and the text size after a restart', async ({ readBook }) => {
     const reader = await readBook();

@@ -23,7 +23,9 @@ test('pages and themes', async ({ openDevice, capture, t }) => {
   await capture('appearance');
   await reader.closeSheet();
 
-  await reader.tapEdge('right');
+  while (!(await reader.getVisibleWords()).includes('1')) {
+    await reader.tapEdge('right');
+  }
   await reader.tapElement(reader.track.locator('a[data-note-id]').first());
   await reader.page.getByRole('dialog').waitFor();
   await capture('note');
@@ -119,8 +121,7 @@ test('states of an account', async ({ openDevice, capture, t }) => {
   await capture('bookmark-offline');
 
   await device.goOnline();
-  await device.page.evaluate(() => void indexedDB.deleteDatabase('rahle-files'));
-  await device.restart();
+  await reader.restartWithoutFiles();
   await device.page.getByText(t('errors.downloadDamaged')).waitFor();
   await capture('damaged');
 });

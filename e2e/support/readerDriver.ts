@@ -144,6 +144,13 @@ export class ReaderDriver {
     await this.page.getByTestId('sheetBackdrop').click({ position: { x: 10, y: 10 } });
   }
 
+  /** Deletes the preview's files but not its list of downloads, and starts the app again. */
+  async restartWithoutFiles(): Promise<void> {
+    await this.waitForRest();
+    await this.page.evaluate(() => void indexedDB.deleteDatabase('rahle-files'));
+    await this.device.restart();
+  }
+
   async close(): Promise<void> {
     await this.pressControl(this.device.t('common.back'));
   }

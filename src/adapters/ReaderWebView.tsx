@@ -7,6 +7,9 @@ import type { ReaderWebViewProps } from '../services/readerWebView';
 // `onShouldStartLoadWithRequest` decides.
 const ALL_ORIGINS = ['*'];
 
+// The library warns whenever this prop's identity changes.
+const NO_DATA_DETECTORS: ['none'] = ['none'];
+
 // The address of a document that is loaded from a string.
 const DOCUMENT_URL = 'about:blank';
 
@@ -28,7 +31,7 @@ export function ReaderWebView({ html, onLoad, onMessage }: ReaderWebViewProps): 
       onShouldStartLoadWithRequest={(request) => request.url === DOCUMENT_URL}
       allowFileAccess={false}
       allowsLinkPreview={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
       domStorageEnabled={false}
       // The app applies the system's font scale, the safe area and the status bar's style itself.
       textZoom={100}

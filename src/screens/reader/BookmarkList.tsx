@@ -9,7 +9,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Touchable } from '../../components/Touchable';
-import { collapseWhitespace } from '../../features/common/text';
 import type { BookLocation, BookManifest } from '../../features/reader/bookFile';
 import type { QueryState } from '../../hooks/queryState';
 import { useDeleteBookmark, type LocatedBookmark } from '../../hooks/reader/useBookmarks';
@@ -48,7 +47,7 @@ export function BookmarkList({
         <Card style={styles.card}>
           <Touchable onPress={() => onSelect(location)} style={styles.passage}>
             <LocationLabel manifest={manifest} location={location} />
-            <BookText text={collapseWhitespace(bookmark.excerpt)} numberOfLines={2} />
+            <BookText text={bookmark.excerpt.trim().replace(/\n+/g, '\n')} numberOfLines={2} />
           </Touchable>
           <IconButton
             icon={Trash}

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { ErrorBanner } from '../../components/Banner';
+import { Banner, ErrorBanner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
 import { BookDownloadPrompt } from '../../components/library/BookDownloadPrompt';
 import { Screen } from '../../components/Screen';
@@ -12,13 +12,13 @@ import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useDownload } from '../../hooks/library/useDownloads';
 import { useOpenedBook } from '../../hooks/reader/useOpenedBook';
 import { useReaderAppearance } from '../../hooks/reader/useReaderAppearance';
+import { useReadingProgress } from '../../hooks/reader/useReadingProgress';
 import { ThemeContext } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/routes';
 import { BookReader } from './BookReader';
 
 export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactElement {
   const { bookId } = route.params;
-  const { t } = useTranslation();
   const { theme } = useReaderAppearance();
   const download = useDownload(bookId);
   const userId = useCurrentUser()?.id ?? null;
@@ -37,12 +37,22 @@ export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): Reac
             userId={userId}
           />
         ) : (
-          <Screen header={<ScreenHeader title={t('common.tabs.Library')} />}>
-            <BookDownloadPrompt bookId={bookId} />
-          </Screen>
+          <MissingDownload bookId={bookId} />
         )}
       </View>
     </ThemeContext>
+  );
+}
+
+/** For a book that is opened by a link, or from progress made on another device. */
+function MissingDownload({ bookId }: { bookId: string }): ReactElement {
+  const { t } = useTranslation();
+  const isStarted = useReadingProgress(bookId) !== null;
+  return (
+    <Screen header={<ScreenHeader title={t('common.tabs.Library')} />}>
+      {isStarted && <Banner tone="brand" message={t('reader.notDownloaded')} />}
+      <BookDownloadPrompt bookId={bookId} />
+    </Screen>
   );
 }
 

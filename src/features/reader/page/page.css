@@ -16,7 +16,9 @@ body {
 body > main {
   position: fixed;
   inset: 0;
+  /* Unlike `hidden`, `clip` cannot be scrolled by a change of focus, but iOS 15 lacks it. */
   overflow: hidden;
+  overflow: clip;
   contain: strict;
 }
 

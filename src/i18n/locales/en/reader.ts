@@ -12,6 +12,7 @@ export const reader: typeof tr.reader = {
   note: 'Note',
   numberedNote: 'Note {{number}}',
   continueReading: 'Continue where you left off',
+  notDownloaded: 'This book is not on this device. Once downloaded, it opens where you left off.',
   percentRead: '{{percent}}% read',
   contents: {
     title: 'Contents',

@@ -10,6 +10,7 @@ export const reader = {
   note: 'Dipnot',
   numberedNote: 'Dipnot {{number}}',
   continueReading: 'Kaldığınız yerden devam edin',
+  notDownloaded: 'Bu kitap bu cihazda yok. İndirdiğinizde kaldığınız yerden açılır.',
   percentRead: '%{{percent}} okundu',
   contents: {
     title: 'İçindekiler',
