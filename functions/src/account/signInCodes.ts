@@ -63,7 +63,10 @@ export async function mailSignInCode(
   // Deleting the request first makes a duplicate event send nothing.
   const request = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
-    transaction.delete(reference);
+    // The emulator reports the deletion of a missing document as its creation, and so loops.
+    if (snapshot.exists) {
+      transaction.delete(reference);
+    }
     return snapshot.data();
   });
   if (!request) {
