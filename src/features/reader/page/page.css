@@ -168,15 +168,17 @@ dt,
 }
 
 /* A line of verse that wraps is indented, so that it does not read as a new line. */
-.verse:not(.center, .end) {
-  text-indent: 1.2em hanging each-line;
-}
-
 .line {
   display: block;
   margin: 0;
   padding-inline-start: 1.2em;
   text-indent: -1.2em;
+}
+
+.center .line,
+.line.center {
+  padding: 0;
+  text-indent: 0;
 }
 
 blockquote,
