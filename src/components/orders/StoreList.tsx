@@ -33,7 +33,7 @@ function StoreBookCard({ book }: { book: PaidBook }): ReactElement {
 
 interface StoreListProps {
   /** The empty store's action. */
-  onBrowseFreeBooks?: () => void;
+  onBrowseFreeBooks: () => void;
 }
 
 export function StoreList({ onBrowseFreeBooks }: StoreListProps): ReactElement {
@@ -56,12 +56,10 @@ export function StoreList({ onBrowseFreeBooks }: StoreListProps): ReactElement {
           icon={Store}
           title={t('orders.store.emptyTitle')}
           message={t('orders.store.emptyMessage')}
-          action={
-            onBrowseFreeBooks && {
-              label: t('orders.store.browseFreeBooks'),
-              onPress: onBrowseFreeBooks,
-            }
-          }
+          action={{
+            label: t('orders.store.browseFreeBooks'),
+            onPress: onBrowseFreeBooks,
+          }}
         />
       }
     />
