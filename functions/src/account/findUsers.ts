@@ -28,10 +28,10 @@ export async function findUsers({
   const { users: authUsers } = await auth.getUsers(profiles.map(({ id }) => ({ uid: id })));
 
   return {
-    users: profiles.map(({ id, email, displayName, initials, isMember, isStaff }) => {
+    users: profiles.map(({ id, email, displayName, isMember, isStaff }) => {
       const authUser = authUsers.find(({ uid }) => uid === id) ?? null;
       const isEmailVerified = hasVerifiedEmail(authUser, email);
-      return { id, email, displayName, initials, isMember, isStaff, isEmailVerified };
+      return { id, email, displayName, isMember, isStaff, isEmailVerified };
     }),
     nextCursor: profiles[USER_PAGE_SIZE - 1]?.email ?? null,
   };

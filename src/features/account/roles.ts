@@ -11,7 +11,6 @@ const userSummarySchema = rolesSchema.extend({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),
-  initials: z.string(),
   isEmailVerified: z.boolean(),
 });
 

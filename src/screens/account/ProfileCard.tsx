@@ -1,27 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { CurrentUser } from '../../features/account/userProfile';
-import { spacing } from '../../theme/layout';
-import { Avatar } from './Avatar';
+import { useTheme } from '../../hooks/useTheme';
+import { radii, spacing } from '../../theme/layout';
 import { RoleBadges } from './RoleBadges';
 
 export function ProfileCard({ user }: { user: CurrentUser }): ReactElement {
+  const { colors } = useTheme();
   return (
     <Card background="brand">
       <Row gap="lg">
-        <Avatar initials={user.initials} size={60} tone="accent" />
+        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accentTint }]}>
+          <Text variant="title" color="accent" allowFontScaling={false}>
+            {user.initials}
+          </Text>
+        </View>
         <Column isFlexible gap="sm">
           <Column>
-            <Text variant="title" color="textOnBrand">
+            <Text variant="title" color="textOnBrand" maxFontSizeMultiplier={1.3}>
               {user.displayName}
             </Text>
-            <Text variant="caption" color="secondaryTextOnBrand">
+            <Text
+              variant="caption"
+              color="secondaryTextOnBrand"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {user.email}
             </Text>
           </Column>
@@ -51,4 +61,13 @@ export function GuestCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ signInButton: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  avatar: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  signInButton: { marginTop: spacing.sm },
+});

@@ -8,11 +8,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { UserSummary } from '../../../features/account/roles';
-import { radii } from '../../../theme/layout';
-import { Avatar } from '../Avatar';
 import { RoleBadges } from '../RoleBadges';
-
-const AVATAR_SIZE = 48;
 
 interface UserCardProps {
   user: UserSummary;
@@ -24,7 +20,6 @@ export function UserCard({ user, onPress }: UserCardProps): ReactElement {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Avatar initials={user.initials} size={AVATAR_SIZE} tone="brand" />
         <Column isFlexible gap="sm">
           <Column>
             <Text variant="bodyStrong">{user.displayName}</Text>
@@ -48,13 +43,9 @@ export function UserCard({ user, onPress }: UserCardProps): ReactElement {
 export function UserCardSkeleton(): ReactElement {
   return (
     <Card>
-      <Row gap="md">
-        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
-        <Column isFlexible gap="sm">
-          <Skeleton width="50%" />
-          <Skeleton width="75%" />
-        </Column>
-      </Row>
+      <Skeleton width="45%" />
+      <Skeleton width="70%" />
+      <Skeleton width="30%" height={28} />
     </Card>
   );
 }
