@@ -26,8 +26,8 @@ export function HeldSectionCard({
   const { firstPage, lastPage } = getSectionRange(sectionNumber);
   return (
     <Card style={styles.card}>
-      <Row isWrapping gap="sm" justify="space-between">
-        <Column accessible>
+      <Row gap="sm">
+        <Column accessible isFlexible>
           <Text variant="heading">{t('readings.heldSection', { sectionNumber })}</Text>
           <Text variant="caption" color="secondaryText">
             {t('readings.detail.pages', { firstPage, lastPage })}
@@ -40,6 +40,7 @@ export function HeldSectionCard({
           isLoading={isPending}
           isDisabled={isDisabled}
           onPress={onFinish}
+          style={styles.button}
         />
       </Row>
     </Card>
@@ -48,4 +49,5 @@ export function HeldSectionCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  button: { maxWidth: '60%' },
 });

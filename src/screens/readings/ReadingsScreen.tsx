@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { ReadingCard } from '../../components/readings/ReadingCard';
@@ -14,13 +11,13 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useReadings } from '../../hooks/readings/useReadings';
+import { NewReadingButton } from './NewReadingButton';
 import { ReadingCardSkeleton } from './ReadingSkeletons';
 
 const FILTERS = ['open', 'joined', 'ended'] as const;
 
 export function ReadingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const user = useCurrentUser();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
   const readings = useReadings(filter);
@@ -40,14 +37,7 @@ export function ReadingsScreen(): ReactElement {
   const header = (
     <>
       <TabHeader title={t('common.tabs.Readings')}>
-        {user.isMember && (
-          <Button
-            isCompact
-            icon={Plus}
-            label={t('readings.list.newReading')}
-            onPress={() => navigation.navigate('ReadingForm')}
-          />
-        )}
+        {user.isMember && <NewReadingButton />}
       </TabHeader>
       <SegmentedControl
         segments={FILTERS.map((value) => ({ value, label: t(`readings.list.${value}.label`) }))}
