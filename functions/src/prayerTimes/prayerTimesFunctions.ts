@@ -18,8 +18,11 @@ export function createPrayerTimesFunctions(): object {
     getCity: createCallable(getCityContract, async ({ cityId }) =>
       (await loadCityIndex()).getCity(cityId),
     ),
-    searchCities: createCallable(searchCitiesContract, async ({ query }) =>
-      (await loadCityIndex()).searchCities(query),
+    searchCities: createCallable(
+      searchCitiesContract,
+      async ({ query }) => (await loadCityIndex()).searchCities(query),
+      // The search index takes the process to about 155 MB, near the default of 256 MiB.
+      { memory: '512MiB' },
     ),
     findNearestCity: createCallable(findNearestCityContract, async (coordinates) =>
       (await loadCityIndex()).findNearestCity(coordinates),
