@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { PageBookmark } from '../../hooks/reader/usePageBookmark';
@@ -28,12 +30,27 @@ export function PageHeader({
   onSearch,
 }: PageHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { isBookmarked, canToggle, toggleBookmark } = pageBookmark;
 
   return (
     <View style={styles.header}>
       {hasControls ? (
-        <ScreenHeader title={title}>
+        <Row gap="sm">
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.heading}
+          >
+            {title}
+          </Text>
           <IconButton icon={Search} label={t('reader.search.title')} onPress={onSearch} />
           <IconButton
             icon={Bookmark}
@@ -42,7 +59,7 @@ export function PageHeader({
             isDisabled={!canToggle}
             onPress={toggleBookmark}
           />
-        </ScreenHeader>
+        </Row>
       ) : (
         <>
           <Touchable
@@ -76,6 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
+  heading: { flex: 1, marginLeft: spacing.xs },
   title: { flex: 1, justifyContent: 'center', paddingHorizontal: MIN_TOUCH_SIZE },
   mark: { position: 'absolute', right: SCREEN_MARGIN, width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });
