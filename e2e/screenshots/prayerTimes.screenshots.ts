@@ -79,7 +79,9 @@ test('Ramadan', async ({ openDevice, t, capture }) => {
   await capture('ramadan', { isFullHeight: true });
 
   await press(page, t('prayerTimes.ramadan.openImsakiye'));
-  await expect(page.getByText(t('prayerTimes.ramadan.dayNumber', { day: 29 }))).toBeAttached();
+  await expect(
+    page.getByText(t('prayerTimes.ramadan.dayNumber', { day: 29 }), { exact: true }),
+  ).toBeAttached();
   await capture('imsakiye');
 
   await page.getByText(t('prayerTimes.today')).click();
