@@ -3,32 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
-import { accountScreens } from './areas/account';
-import { libraryScreens } from './areas/library';
-import { notificationsScreens } from './areas/notifications';
-import { ordersScreens } from './areas/orders';
-import { prayerTimesScreens } from './areas/prayerTimes';
-import { readerScreens } from './areas/reader';
-import { readingsScreens } from './areas/readings';
-import { sayingsScreens } from './areas/sayings';
-import { staffScreens } from './areas/staff';
 import { createLinking } from './linking';
-import type { RootRoutes } from './routes';
+import type { RootRoutes, StackRoutes } from './routes';
+import { screenLoaders } from './screenLoaders';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const screens = Object.entries({
-  ...accountScreens,
-  ...libraryScreens,
-  ...notificationsScreens,
-  ...ordersScreens,
-  ...prayerTimesScreens,
-  ...readerScreens,
-  ...readingsScreens,
-  ...sayingsScreens,
-  ...staffScreens,
-}) as [keyof RootRoutes, () => ComponentType][];
+const screens = Object.entries(screenLoaders) as [keyof StackRoutes, () => ComponentType][];
 
 /** `children` render beside the screens and can navigate. */
 export function RootNavigator({ children }: { children: ReactNode }): ReactElement {
