@@ -73,7 +73,7 @@ test('the polar night', async ({ openDevice, capture }) => {
   await capture('times-polar');
 });
 
-test('Ramadan', async ({ openDevice, t, capture }) => {
+test('Ramadan', async ({ openDevice, t, capture, fontScale }) => {
   const { page } = await openDevice({ path: '/times', time: '2027-02-15T14:20+03:00', storage });
   await expect(page.getByText(t('prayerTimes.until.iftar'))).toBeVisible();
   await capture('ramadan', { isFullHeight: true });
@@ -84,6 +84,10 @@ test('Ramadan', async ({ openDevice, t, capture }) => {
   ).toBeAttached();
   await capture('imsakiye');
 
+  // On a phone the card ignores the font scale, which this variant would apply to it.
+  if (fontScale > 1) {
+    return;
+  }
   await page.getByText(t('prayerTimes.today')).click();
   await expect(page.getByText(t('prayerTimes.ramadan.greeting'))).toBeVisible();
   await capture('share-sheet');

@@ -13,6 +13,10 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
+const COMPACT_DATE_WIDTH = 44;
+// Each fits its language's longest month, so that a list's names line up.
+const DATE_WIDTHS = { tr: 60, en: 80 };
+
 interface HolyDayCardProps {
   holyDay: HolyDay;
   /** For Home: a tinted card without the Hijri date. */
@@ -31,7 +35,10 @@ export function HolyDayCard({ holyDay, isCompact = false }: HolyDayCardProps): R
       style={styles.card}
     >
       <Row gap="md">
-        <Column align="center" style={isCompact ? styles.compactDate : styles.date}>
+        <Column
+          align="center"
+          style={{ minWidth: isCompact ? COMPACT_DATE_WIDTH : DATE_WIDTHS[language] }}
+        >
           <Text variant="title" color="accent">
             {formatDate(holyDay.gregorianDate, 'day')}
           </Text>
@@ -58,7 +65,4 @@ export function HolyDayCard({ holyDay, isCompact = false }: HolyDayCardProps): R
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, paddingLeft: spacing.lg },
-  compactDate: { minWidth: 44 },
-  // Fits the longest month, so that a list's names line up.
-  date: { minWidth: 60 },
 });

@@ -21,11 +21,13 @@ import { ShareCardSheet } from './ShareCardSheet';
 const SHORT_DATE_FORMATS = ['day', 'shortMonth', 'shortWeekday'] as const;
 const ICON_SIZE = 18;
 const TIME_COLUMN_WIDTH = 60;
+const TIME_COLUMN_SHARE = 0.185;
 const MAX_TIME_SCALE = 1.2;
 
 function useTimeColumnStyle(): TextStyle {
-  const { fontScale } = useWindowDimensions();
-  return { flex: 2, minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE) };
+  const { width, fontScale } = useWindowDimensions();
+  const textWidth = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE);
+  return { minWidth: Math.max(textWidth, width * TIME_COLUMN_SHARE), flexShrink: 0 };
 }
 
 function ImsakiyeHeadings(): ReactElement {
@@ -38,7 +40,7 @@ function ImsakiyeHeadings(): ReactElement {
   } as const;
   return (
     <Row aria-hidden gap="sm" style={styles.headings}>
-      <Column style={styles.dayColumn}>
+      <Column isFlexible>
         <Text {...textProps}>{t('prayerTimes.table.day')}</Text>
       </Column>
       <Text {...textProps} style={columnStyle}>
@@ -73,7 +75,7 @@ function ImsakiyeRow({ day, isToday, onPress }: ImsakiyeRowProps): ReactElement 
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>
-      <Column style={styles.dayColumn}>
+      <Column isFlexible>
         <Text variant="bodyStrong" color={color}>
           {t('prayerTimes.ramadan.dayNumber', { day: day.dayNumber })}
         </Text>
@@ -134,7 +136,6 @@ const styles = StyleSheet.create({
     paddingLeft: ROW_INSET + spacing.md,
     paddingRight: ROW_INSET + spacing.md + ICON_SIZE + spacing.sm,
   },
-  dayColumn: { flex: 3 },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
