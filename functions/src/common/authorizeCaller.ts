@@ -26,5 +26,7 @@ export async function authorizeCaller(
   if (role !== 'user' && !(token[ROLE_CLAIMS[role]] === true && profile[ROLE_CLAIMS[role]])) {
     throw new AppError('permissionDenied', `role ${role} is required, user ${uid} lacks it`);
   }
-  return { ...profile, isEmailVerified: token.email_verified === true };
+  // A client can change its address in Auth, and mail goes to the one on the profile.
+  const isEmailVerified = token.email_verified === true && token.email === profile.email;
+  return { ...profile, isEmailVerified };
 }

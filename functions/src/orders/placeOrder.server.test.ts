@@ -227,6 +227,14 @@ describe('the checks', () => {
     await expect(call).rejects.toMatchObject({ code: 'orderNeedsVerifiedEmail' });
   });
 
+  it('refuse a buyer whose verified address is not the one on the profile', async () => {
+    await adminFirestore.doc(`users/${buyer.id}`).update({ email: 'other@example.com' });
+
+    const call = placeOrder(buildPlaceOrderInput(sampleBook));
+
+    await expect(call).rejects.toMatchObject({ code: 'orderNeedsVerifiedEmail' });
+  });
+
   it('do not count confirmed or cancelled orders towards the limit', async () => {
     for (const status of ['received', 'received', 'confirmed', 'cancelled'] as const) {
       await saveOrder({ buyer, status });
