@@ -34,7 +34,10 @@ export const orderSchema = z.object({
 
 export type Order = z.infer<typeof orderSchema>;
 
-/** The app does not know whether an order is paid, so it shows how to pay until dispatch. */
-export function mayAwaitPayment({ status, withdrawal }: Order): boolean {
-  return (status === 'received' || status === 'confirmed') && withdrawal === null;
+/** Staff confirm an order once its payment has arrived. */
+export function isAwaitingPayment({
+  status,
+  withdrawal,
+}: Pick<Order, 'status' | 'withdrawal'>): boolean {
+  return status === 'received' && withdrawal === null;
 }

@@ -2,7 +2,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { mayAwaitPayment } from '../../features/orders/order';
+import { isAwaitingPayment } from '../../features/orders/order';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import type { ScreenProps } from '../../navigation/routes';
 import { OrderActions } from './OrderActions';
@@ -31,7 +31,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>): ReactE
             <Banner message={t('orders.detail.refund')} />
           )}
           <OrderTimeline order={order} />
-          {mayAwaitPayment(order) && <PaymentCard order={order} />}
+          {isAwaitingPayment(order) && <PaymentCard order={order} />}
           <OrderActions order={order} />
           <RecipientCard order={order} />
         </>
