@@ -13,9 +13,9 @@ export function createFunctions(dependencies: FunctionDependencies): object {
     ...createAccountFunctions(dependencies),
     ...createHolyDaysFunctions(),
     ...createNotificationsFunctions(dependencies),
-    ...createOrdersFunctions(dependencies),
+    ...createOrdersFunctions(),
     ...createPrayerTimesFunctions(),
-    ...createReadingsFunctions(dependencies),
+    ...createReadingsFunctions(),
     ...createStaffFunctions(dependencies),
   };
 }

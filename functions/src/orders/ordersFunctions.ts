@@ -4,12 +4,11 @@ import {
   sendWithdrawalNoticeContract,
 } from '../../../src/features/orders/orderCallables';
 import { createCallable } from '../common/createCallable';
-import type { FunctionDependencies } from '../dependencies';
 import { changeOrderStatus } from './changeOrderStatus';
 import { placeOrder } from './placeOrder';
 import { sendWithdrawalNotice } from './sendWithdrawalNotice';
 
-export function createOrdersFunctions(_dependencies: FunctionDependencies): object {
+export function createOrdersFunctions(): object {
   return {
     placeOrder: createCallable(placeOrderContract, placeOrder),
     changeOrderStatus: createCallable(changeOrderStatusContract, changeOrderStatus),

@@ -35,14 +35,11 @@ export async function sendWithdrawalNotice(
     transaction.update(reference, { withdrawal: { sentAt, note }, updatedAt: sentAt });
     const buyerMail = { to: buyer.email, ...buildWithdrawalReceiptMail(order, sentAt.toMillis()) };
     queueMail(transaction, `withdrawalReceipt-${orderId}`, buyerMail, buyer.id);
-    // Staff may have cleared the address since the order; they still see the notice in the app.
-    if (settings.email !== '') {
-      const foundationMail = {
-        to: settings.email,
-        ...buildWithdrawalNoticeMail(order, sentAt.toMillis()),
-      };
-      queueMail(transaction, `withdrawalNotice-${orderId}`, foundationMail, buyer.id);
-    }
+    const foundationMail = {
+      to: settings.email,
+      ...buildWithdrawalNoticeMail(order, sentAt.toMillis()),
+    };
+    queueMail(transaction, `withdrawalNotice-${orderId}`, foundationMail, buyer.id);
   });
   return null;
 }

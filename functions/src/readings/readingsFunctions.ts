@@ -11,7 +11,6 @@ import {
   updateReadingContract,
 } from '../../../src/features/readings/readingContracts';
 import { createCallable } from '../common/createCallable';
-import type { FunctionDependencies } from '../dependencies';
 import { getSectionHolders } from './getSectionHolders';
 import { closeReading, createReading, removeReading, updateReading } from './manageReading';
 import {
@@ -21,7 +20,7 @@ import {
 } from './organiseSections';
 import { refreshReadingSummary } from './refreshReadingSummary';
 
-export function createReadingsFunctions(_dependencies: FunctionDependencies): object {
+export function createReadingsFunctions(): object {
   return {
     createReading: createCallable(createReadingContract, createReading),
     updateReading: createCallable(updateReadingContract, updateReading),

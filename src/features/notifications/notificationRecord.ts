@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../common/schemas';
 
-export const notificationEventSchema = z.discriminatedUnion('type', [
+const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('reading'), readingId: z.string(), readingTitle: z.string() }),
   z.object({
     type: z.literal('order'),

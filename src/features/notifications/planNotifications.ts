@@ -24,7 +24,7 @@ import {
 } from './reminderTimes';
 
 /** notifee's documented limit on Android; iOS allows 64. */
-export const MAX_PLANNED_COUNT = 50;
+const MAX_PLANNED_COUNT = 50;
 
 const MAX_REMINDER_LEAD_DAY_COUNT = Math.max(
   ...HOLY_DAY_REMINDERS.map(({ daysBefore }) => daysBefore),

@@ -18,7 +18,7 @@ export const EMPTY_SAYING_FILTER: SayingFilter = {
 // Folding thousands of sayings at each keystroke would delay typing.
 const foldedTextCache = new WeakMap<Saying, string>();
 
-export function getFoldedSayingText(saying: Saying): string {
+function getFoldedSayingText(saying: Saying): string {
   let foldedText = foldedTextCache.get(saying);
   if (foldedText === undefined) {
     const { text, author, sourceTitle, category } = saying;

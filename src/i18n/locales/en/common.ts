@@ -8,7 +8,6 @@ export const common: typeof tr.common = {
   done: 'Done',
   save: 'Save',
   saved: 'Saved',
-  edit: 'Edit',
   share: 'Share',
   retry: 'Try again',
   search: 'Search',

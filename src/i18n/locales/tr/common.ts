@@ -6,7 +6,6 @@ export const common = {
   done: 'Tamam',
   save: 'Kaydet',
   saved: 'Kaydedildi',
-  edit: 'Düzenle',
   share: 'Paylaş',
   retry: 'Yeniden dene',
   search: 'Ara',
