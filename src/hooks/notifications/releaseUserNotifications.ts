@@ -9,7 +9,7 @@ const TOKEN_REMOVAL_TIMEOUT_MS = 3_000;
 
 /** Removes what belongs to an account. Prayers, sayings and holy days belong to the device. */
 export function removeUserNotifications(localNotifications: LocalNotifications): Promise<void> {
-  useNotificationSettingsStore.setState({ unsyncedChanges: {} });
+  useNotificationSettingsStore.setState({ unsyncedChanges: {}, pushToken: null });
   return localNotifications.removeAll(['reading', 'order']);
 }
 
