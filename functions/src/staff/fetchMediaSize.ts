@@ -3,7 +3,7 @@ import { buildMediaUrl } from '../../../src/features/library/mediaKey';
 
 const MEDIA_TIMEOUT_MS = 5_000;
 
-/** Returns the size in bytes of a file on the media host, or throws if the host lacks it. */
+/** Returns the size in bytes of a file on the media host, or throws if it is missing or empty. */
 export async function fetchMediaSize(mediaBaseUrl: string, key: string): Promise<number> {
   const url = buildMediaUrl(mediaBaseUrl, key);
   const response = await fetch(url, {
@@ -19,5 +19,9 @@ export async function fetchMediaSize(mediaBaseUrl: string, key: string): Promise
     const code = response.status < 500 ? 'mediaKeyNotFound' : 'mediaHostUnreachable';
     throw new AppError(code, `HEAD ${url} returned status ${response.status}`, { key });
   }
-  return Number(response.headers.get('Content-Length'));
+  const sizeBytes = Number(response.headers.get('Content-Length'));
+  if (!sizeBytes) {
+    throw new AppError('mediaFileEmpty', `HEAD ${url} returned no Content-Length above 0`, { key });
+  }
+  return sizeBytes;
 }

@@ -101,5 +101,6 @@ export const staffErrors: typeof tr.staffErrors = {
   publishDateTaken: 'Another published saying ({{author}}) has this date. Choose a different one.',
   dateOutsideCalendar: 'This date is outside the app’s Hijri calendar.',
   mediaKeyNotFound: '“{{key}}” is not on the media host. Upload the file and check its name.',
+  mediaFileEmpty: 'The media host reports no size for “{{key}}”. Upload the file again.',
   mediaHostUnreachable: 'The media host could not be reached to check the file. Try again.',
 };

@@ -100,5 +100,6 @@ export const staffErrors = {
     'Bu tarihte yayında olan başka bir söz var ({{author}}). Başka bir tarih seçin.',
   dateOutsideCalendar: 'Bu tarih, uygulamadaki hicrî takvimin dışında kalıyor.',
   mediaKeyNotFound: '“{{key}}” medya sunucusunda bulunamadı. Dosyayı yükleyip adını kontrol edin.',
+  mediaFileEmpty: 'Medya sunucusu “{{key}}” için boyut bildirmiyor. Dosyayı yeniden yükleyin.',
   mediaHostUnreachable: 'Medya sunucusuna ulaşılamadığı için dosya denetlenemedi. Yeniden deneyin.',
 };
