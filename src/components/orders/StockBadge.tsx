@@ -13,5 +13,5 @@ const STOCK_TONES: Record<StockState, Tone> = {
 export function StockBadge({ stock }: { stock: number }): ReactElement {
   const { t } = useTranslation();
   const state = getStockState(stock);
-  return <Badge label={t(`orders.store.${state}`, { stock })} tone={STOCK_TONES[state]} />;
+  return <Badge label={t(`orders.store.${state}`, { count: stock })} tone={STOCK_TONES[state]} />;
 }

@@ -22,7 +22,7 @@ export function StaffBooksScreen({ navigation }: ScreenProps<'StaffBooks'>): Rea
       ? [
           book.author,
           formatPrice(book.priceTry, language),
-          t('staff.books.stockCount', { stock: book.stock }),
+          t('staff.books.stockCount', { count: book.stock }),
         ]
       : [book.author, t('staff.books.freeVersion', { version: book.version })];
   }

@@ -24,7 +24,7 @@ export const orders: typeof tr.orders = {
   },
   store: {
     inStock: 'In stock',
-    lowStock: 'Only {{stock}} left',
+    lowStock: 'Only {{count}} left',
     soldOut: 'Sold out',
     priceNote: 'Prices include VAT and delivery within Turkey.',
     emptyTitle: 'No books for sale',

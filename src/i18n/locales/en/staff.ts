@@ -44,7 +44,7 @@ export const staff: typeof tr.staff = {
     paidHint: 'Ordered from the store',
     free: 'Free book',
     freeHint: 'Downloaded and read in the app',
-    stockCount: '{{stock}} in stock',
+    stockCount: '{{count}} in stock',
     freeVersion: 'free, version {{version}}',
     bookTitle: 'Title',
     author: 'Author',

@@ -23,7 +23,7 @@ export const orders = {
   },
   store: {
     inStock: 'Stokta',
-    lowStock: 'Son {{stock}} adet',
+    lowStock: 'Son {{count}} adet',
     soldOut: 'Tükendi',
     priceNote: 'Fiyatlara KDV ve Türkiye içi kargo dâhildir.',
     emptyTitle: 'Satışta kitap yok',

@@ -42,7 +42,7 @@ export const staff = {
     paidHint: 'Mağazadan sipariş edilir',
     free: 'Ücretsiz kitap',
     freeHint: 'İndirilip uygulamada okunur',
-    stockCount: 'stok {{stock}}',
+    stockCount: 'stok {{count}}',
     freeVersion: 'ücretsiz, {{version}}. sürüm',
     bookTitle: 'Kitabın adı',
     author: 'Yazar',
