@@ -89,7 +89,12 @@ export function ErrorBanner({ error, onRetry }: ErrorBannerProps): ReactElement 
   return error && <Banner tone="error" message={getErrorMessage(error)} actions={actions} />;
 }
 
-export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactElement {
+interface OfflineBannerProps {
+  updatedAt?: number;
+  onRetry?: () => void;
+}
+
+export function OfflineBanner({ updatedAt, onRetry }: OfflineBannerProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const today = useToday();
@@ -100,7 +105,8 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactEleme
   }
 
   const message = updatedAt ? describeUpdate(updatedAt) : undefined;
-  return <Banner icon={WifiOff} title={t('common.offline')} message={message} />;
+  const actions = onRetry && [{ label: t('common.retry'), onPress: onRetry }];
+  return <Banner icon={WifiOff} title={t('common.offline')} message={message} actions={actions} />;
 }
 
 const styles = StyleSheet.create({

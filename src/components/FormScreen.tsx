@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,15 +11,28 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { Column } from './Stack';
 
-function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
+interface DiscardGuardProps {
+  hasUnsavedInput: boolean;
+  isSubmitting: boolean;
+}
+
+/** Asks before the screen closes. During a submission, closing waits for its outcome. */
+function DiscardGuard({ hasUnsavedInput, isSubmitting }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isBlocking = hasUnsavedInput || isSubmitting;
 
-  usePreventRemove(isEnabled, ({ data }) => {
+  usePreventRemove(isBlocking, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  useEffect(() => {
+    if (blockedAction && !isBlocking) {
+      navigation.dispatch(blockedAction);
+    }
+  }, [blockedAction, isBlocking, navigation]);
 
   function discardChanges(): void {
     setBlockedAction(null);
@@ -30,7 +43,7 @@ function DiscardGuard({ isEnabled }: { isEnabled: boolean }): ReactElement {
 
   return (
     <ConfirmSheet
-      isOpen={blockedAction !== null}
+      isOpen={blockedAction !== null && hasUnsavedInput && !isSubmitting}
       title={t('common.discardTitle')}
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
@@ -94,9 +107,12 @@ export function FormScreen<Values extends FieldValues, Output>({
         <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
       </Column>
       {secondaryActions}
-      <DiscardGuard
-        isEnabled={confirmsDiscard && isDirty && !isSubmitting && !isSubmitSuccessful}
-      />
+      {confirmsDiscard && (
+        <DiscardGuard
+          hasUnsavedInput={isDirty && !isSubmitSuccessful}
+          isSubmitting={isSubmitting}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { isConnectionError } from '../features/common/appError';
+import { hasErrorCode, isConnectionError } from '../features/common/appError';
 import type { QueryState } from '../hooks/queryState';
 import { ErrorBanner, OfflineBanner } from './Banner';
 import { ErrorState } from './ErrorState';
@@ -9,8 +9,10 @@ type TimedQueryState<Data> = QueryState<Data> & { updatedAt?: number };
 
 /** Says why the data on screen may be out of date. */
 export function QueryBanner({ query }: { query: TimedQueryState<unknown> }): ReactElement {
+  // The end of airplane mode is noticed at once; the return of a server is not.
+  const onRetry = hasErrorCode(query.error, 'unreachable') ? query.refetch : undefined;
   return isConnectionError(query.error) ? (
-    <OfflineBanner updatedAt={query.updatedAt} />
+    <OfflineBanner updatedAt={query.updatedAt} onRetry={onRetry} />
   ) : (
     <ErrorBanner error={query.error} onRetry={query.refetch} />
   );

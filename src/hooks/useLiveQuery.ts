@@ -1,7 +1,8 @@
 import { hashKey, skipToken, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppError, isConnectionError } from '../features/common/appError';
-import { addUpdateTime, type StorageEntry } from '../services/deviceStorage';
+import { AppError, hasErrorCode, isConnectionError } from '../features/common/appError';
+import { addUpdateTime, logStorageError, type StorageEntry } from '../services/deviceStorage';
+import { reconnectFirestore } from '../services/firebase/client';
 import type { Observer } from '../services/firebase/subscriptions';
 import type { QueryState } from './queryState';
 import { useIsOnline } from './useIsOnline';
@@ -33,7 +34,7 @@ export function useLiveQuery<Data>({
   savedEntry,
   subscriptionKey,
 }: LiveQueryOptions<Data>): LiveQueryState<Data> {
-  const { storage } = useServices();
+  const { firebase, storage } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
@@ -56,10 +57,8 @@ export function useLiveQuery<Data>({
         setFailure(null);
         queryClient.setQueryData(queryKey, serverData);
         if (savedEntry) {
-          void storage.write(addUpdateTime(savedEntry), {
-            data: serverData,
-            updatedAt: Date.now(),
-          });
+          const savedValue = { data: serverData, updatedAt: Date.now() };
+          storage.write(addUpdateTime(savedEntry), savedValue).catch(logStorageError);
         }
       },
       onError: (error) => setFailure({ subscriptionId, error }),
@@ -69,11 +68,19 @@ export function useLiveQuery<Data>({
 
   const subscriptionError = failure?.subscriptionId === subscriptionId ? failure.error : null;
   const error = isOnline ? subscriptionError : OFFLINE_ERROR;
+
+  function refetch(): void {
+    if (hasErrorCode(error, 'unreachable')) {
+      void reconnectFirestore(firebase);
+    }
+    setRetryCount((count) => count + 1);
+  }
+
   return {
     data,
     error,
     isOffline: isConnectionError(error),
     updatedAt: dataUpdatedAt,
-    refetch: () => setRetryCount((count) => count + 1),
+    refetch,
   };
 }

@@ -33,6 +33,18 @@ it.each([
   expect(values).toEqual([undefined, 3]);
 });
 
+it('resets only the entry that the storage cannot read', async () => {
+  const memoryStorage = createMemoryStorage({ damaged: '', intact: '{"version":1,"value":3}' });
+  const getMany = (keys) =>
+    keys.includes('damaged')
+      ? Promise.reject(new Error('Row too big to fit into CursorWindow'))
+      : memoryStorage.getMany(keys);
+
+  const storage = await loadStorage({ ...memoryStorage, getMany });
+
+  expect(storage.read(createEntry('intact'))).toBe(3);
+});
+
 it("removes one user's entries and keeps the rest", async () => {
   const storage = await loadStorage(createMemoryStorage());
   for (const key of [getUserKey('ab', 'count'), getUserKey('abc', 'count'), 'count']) {

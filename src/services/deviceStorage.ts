@@ -26,6 +26,22 @@ export function addUpdateTime<Data>(
   return { ...entry, schema: z.object({ data: entry.schema, updatedAt: z.number() }) };
 }
 
+/** For a write that nothing awaits. If the disk refuses it, the value stays in memory. */
+export function logStorageError(error: unknown): void {
+  console.warn('writing to device storage failed', error);
+}
+
+/** One unreadable row, such as one over Android's size limit, fails a whole `getMany`. */
+async function readAllItems(storage: KeyValueStorage): Promise<Record<string, string | null>> {
+  const keys = await storage.getAllKeys();
+  try {
+    return await storage.getMany(keys);
+  } catch {
+    const items = await Promise.all(keys.map((key) => storage.getMany([key]).catch(() => ({}))));
+    return Object.fromEntries(items.flatMap((item) => Object.entries<string | null>(item)));
+  }
+}
+
 function parseStoredValue<Value>(entry: StorageEntry<Value>, json: string): Value | undefined {
   try {
     const { version, value } = JSON.parse(json) as { version: number; value: unknown };
@@ -48,7 +64,7 @@ export class DeviceStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
   async load(): Promise<void> {
-    const storedItems = await this.storage.getMany(await this.storage.getAllKeys());
+    const storedItems = await readAllItems(this.storage);
     for (const [key, json] of Object.entries(storedItems)) {
       if (json !== null) {
         this.jsonByKey.set(key, json);

@@ -6,7 +6,12 @@ import {
   readingProgressSchema,
   type ReadingProgress,
 } from '../features/reader/readingProgress';
-import { getUserKey, type DeviceStorage, type StorageEntry } from './deviceStorage';
+import {
+  getUserKey,
+  logStorageError,
+  type DeviceStorage,
+  type StorageEntry,
+} from './deviceStorage';
 
 type ProgressEntry = StorageEntry<ReadingProgress[]>;
 
@@ -47,7 +52,8 @@ function writeUnsyncedProgress(
   records: ReadingProgress[],
 ): void {
   const entry = getUnsyncedEntry(userId);
-  void (records.length > 0 ? storage.write(entry, records) : storage.remove([entry.key]));
+  const change = records.length > 0 ? storage.write(entry, records) : storage.remove([entry.key]);
+  change.catch(logStorageError);
 }
 
 function addUnsyncedProgress(
@@ -81,7 +87,7 @@ export function saveSyncedProgress(
   serverRecords: ReadingProgress[],
 ): void {
   const syncedRecords = mergeProgress(readSyncedProgress(storage, userId), serverRecords);
-  void storage.write(getSyncedEntry(userId), syncedRecords);
+  storage.write(getSyncedEntry(userId), syncedRecords).catch(logStorageError);
   const unsyncedRecords = readUnsyncedProgress(storage, userId).filter(
     ({ bookId, updatedAt }) => updatedAt > (findProgress(syncedRecords, bookId)?.updatedAt ?? 0),
   );

@@ -1,5 +1,5 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import type { DeviceStorage, StorageEntry } from '../services/deviceStorage';
+import { logStorageError, type DeviceStorage, type StorageEntry } from '../services/deviceStorage';
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
   hydrate: (storage: DeviceStorage) => void;
@@ -14,7 +14,7 @@ export function createPersistedStore<State>(
 
   function hydrate(storage: DeviceStorage): void {
     store.setState(storage.read(entry) ?? initialState, true);
-    store.subscribe((state) => void storage.write(entry, state));
+    store.subscribe((state) => storage.write(entry, state).catch(logStorageError));
   }
 
   return Object.assign(store, { hydrate });

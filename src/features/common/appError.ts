@@ -25,3 +25,8 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is AppError
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'offline') || hasErrorCode(error, 'unreachable');
 }
+
+/** The device is online but the server did not answer, so a later attempt can succeed. */
+export function isServerOutage(error: unknown): boolean {
+  return hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'unconfirmed');
+}

@@ -1,5 +1,6 @@
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isServerOutage } from '../../features/common/appError';
 import { syncNotificationPrefs } from '../../services/firebase/notificationPrefs';
 import {
   acceptSyncedSettings,
@@ -9,8 +10,6 @@ import { useSessionStore } from '../../store/sessionStore';
 import { useIsOnline } from '../useIsOnline';
 import { useLanguage } from '../useLanguage';
 import { useServices } from '../useServices';
-
-const MAX_RETRY_COUNT = 2;
 
 /** Registers a signed-in user's device with the push vendor, if there is one. */
 function usePushRegistration(userId: string | undefined): void {
@@ -47,7 +46,7 @@ export function useNotificationPrefsSync(timezone: string): void {
   const { mutate: syncPrefs } = useMutation({
     // Runs are serial, and each sends the store's latest state.
     scope: { id: 'notificationPrefs' },
-    retry: MAX_RETRY_COUNT,
+    retry: (_failureCount, error) => isServerOutage(error),
     async mutationFn() {
       const { user } = useSessionStore.getState();
       const { settings, unsyncedChanges, pushToken } = useNotificationSettingsStore.getState();

@@ -50,7 +50,9 @@ export function useNotificationSync(): void {
     () =>
       useSessionStore.subscribe(({ user }, { user: previousUser }) => {
         if (previousUser && previousUser.id !== user?.id) {
-          void removeUserNotifications(localNotifications);
+          removeUserNotifications(localNotifications).catch((error) =>
+            console.warn('removing local notifications failed', error),
+          );
         }
       }),
     [localNotifications],

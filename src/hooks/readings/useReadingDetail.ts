@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { GroupReading } from '../../features/readings/groupReading';
 import type { Section } from '../../features/readings/section';
+import { logStorageError } from '../../services/deviceStorage';
 import { subscribeToReading } from '../../services/firebase/readings';
 import { subscribeToSections } from '../../services/firebase/sections';
 import {
@@ -34,7 +35,7 @@ export function useReadingDetail(
   });
 
   useEffect(() => {
-    void recordOpenedReading(storage, userId, readingId);
+    recordOpenedReading(storage, userId, readingId).catch(logStorageError);
   }, [storage, userId, readingId]);
 
   const reading = readingQuery.data;

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { AppError, type ErrorCode, type ErrorValues } from '../../features/common/appError';
 import type { CallableContract } from '../../features/common/callableContract';
 import { withTimeout } from '../../features/common/withTimeout';
-import { assertOnline, REQUEST_TIMEOUT_MS, type FirebaseClient } from './client';
+import { assertOnline, REQUEST_TIMEOUT_MS, waitForAuthState, type FirebaseClient } from './client';
 import { toAppError } from './errors';
 
 // Longer than REQUEST_TIMEOUT_MS to allow for a function's cold start.
@@ -32,7 +32,8 @@ export async function callFunction<Input extends z.ZodType, Output extends z.Zod
 ): Promise<z.output<Output>> {
   assertOnline(client);
   try {
-    // The SDK's timeout excludes the token refresh, after which a stalled call would still be sent.
+    // The SDK's timeout excludes its wait for a token, after which the call would still be sent.
+    await waitForAuthState(client);
     if (client.auth.currentUser) {
       await withTimeout(client.auth.currentUser.getIdToken(), REQUEST_TIMEOUT_MS);
     }

@@ -3,13 +3,16 @@ import { connectAuthEmulator, initializeAuth, type Auth, type Persistence } from
 import {
   collection,
   connectFirestoreEmulator,
+  disableNetwork,
   doc,
+  enableNetwork,
   getFirestore,
   type Firestore,
 } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, type Functions } from 'firebase/functions';
 import { AppError } from '../../features/common/appError';
 import { FUNCTIONS_REGION } from '../../features/common/callableContract';
+import { withTimeout } from '../../features/common/withTimeout';
 
 export interface FirebaseSettings {
   options: FirebaseOptions;
@@ -48,6 +51,19 @@ export function createFirebaseClient(
 export function assertOnline(client: FirebaseClient): void {
   if (!client.isOnline()) {
     throw new AppError('offline', 'the device has no network connection');
+  }
+}
+
+/** At start-up, `auth.currentUser` is null until Auth's server answers, for up to a minute. */
+export function waitForAuthState(client: FirebaseClient): Promise<void> {
+  return withTimeout(client.auth.authStateReady(), REQUEST_TIMEOUT_MS);
+}
+
+/** Reopens Firestore's stream now. Left alone, it backs off for up to 90 s, or stays stalled. */
+export async function reconnectFirestore(client: FirebaseClient): Promise<void> {
+  if (client.isOnline()) {
+    // Both are queued at once, so that no change of the network state falls between them.
+    await Promise.all([disableNetwork(client.firestore), enableNetwork(client.firestore)]);
   }
 }
 

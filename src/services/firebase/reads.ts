@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   getDocFromServer,
   getDocsFromServer,
@@ -10,7 +11,12 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 import { withTimeout } from '../../features/common/withTimeout';
-import { assertOnline, REQUEST_TIMEOUT_MS, type FirebaseClient } from './client';
+import {
+  assertOnline,
+  reconnectFirestore,
+  REQUEST_TIMEOUT_MS,
+  type FirebaseClient,
+} from './client';
 import { toAppError } from './errors';
 
 export const PAGE_SIZE = 20;
@@ -27,6 +33,22 @@ export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodTy
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
 }
 
+/** While Firestore backs off, it rejects a read without trying the server, which may be back. */
+async function readWithReconnection<Snapshot>(
+  client: FirebaseClient,
+  read: () => Promise<Snapshot>,
+): Promise<Snapshot> {
+  try {
+    return await read();
+  } catch (error) {
+    if (!(error instanceof FirebaseError && error.code === 'unavailable')) {
+      throw error;
+    }
+    await reconnectFirestore(client);
+    return read();
+  }
+}
+
 // Offline, the plain `getDoc` and `getDocs` resolve from an empty cache instead of failing.
 async function readFromServer<Snapshot>(
   client: FirebaseClient,
@@ -34,7 +56,7 @@ async function readFromServer<Snapshot>(
 ): Promise<Snapshot> {
   assertOnline(client);
   try {
-    return await withTimeout(read(), REQUEST_TIMEOUT_MS);
+    return await withTimeout(readWithReconnection(client, read), REQUEST_TIMEOUT_MS);
   } catch (error) {
     throw toAppError(error);
   }
