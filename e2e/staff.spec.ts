@@ -1,6 +1,7 @@
 import { adminFirestore } from '../dev/admin';
 import { buildSaying, buildSayings } from '../dev/testing/buildSaying';
 import { storeSayings } from '../dev/testing/storeSayings';
+import { testLogins } from '../dev/testLogins';
 import { expect, test } from './support/fixtures';
 import { clickButton, openStaffArea } from './support/staffArea';
 
@@ -84,4 +85,13 @@ test('fills the calendar with holy days', async ({ openDevice, t }) => {
   await clickButton(page, t('staff.holyDays.fill'));
 
   await expect(page.getByRole('button', { name: 'Kadir Gecesi' }).first()).toBeVisible();
+});
+
+test('closes the staff area when the role is revoked', async ({ openDevice, t }) => {
+  const { page } = await openStaffArea(openDevice);
+  await page.getByRole('heading', { name: t('staff.title') }).waitFor();
+
+  await adminFirestore.doc(`users/${testLogins.staff.id}`).update({ isStaff: false });
+
+  await expect(page.getByRole('heading', { name: t('staff.title') })).toBeHidden();
 });

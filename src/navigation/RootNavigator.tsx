@@ -1,21 +1,28 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useCurrentUser } from '../hooks/account/useCurrentUser';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
 import { createLinking } from './linking';
 import type { RootRoutes, StackRoutes } from './routes';
-import { screenLoaders } from './screenLoaders';
+import { publicScreenLoaders, staffScreenLoaders } from './screenLoaders';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const screens = Object.entries(screenLoaders) as [keyof StackRoutes, () => ComponentType][];
+function renderScreens(loaders: object): ReactElement[] {
+  const entries = Object.entries(loaders) as [keyof StackRoutes, () => ComponentType][];
+  return entries.map(([name, getComponent]) => (
+    <Stack.Screen key={name} name={name} getComponent={getComponent} />
+  ));
+}
 
 /** `children` render beside the screens and can navigate. */
 export function RootNavigator({ children }: { children: ReactNode }): ReactElement {
   const { websiteUrl } = useServices();
   const { colors, isDark } = useTheme();
+  const isStaff = useCurrentUser()?.isStaff ?? false;
   const linking = useMemo(() => createLinking(websiteUrl), [websiteUrl]);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
@@ -27,9 +34,9 @@ export function RootNavigator({ children }: { children: ReactNode }): ReactEleme
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {screens.map(([name, getComponent]) => (
-          <Stack.Screen key={name} name={name} getComponent={getComponent} />
-        ))}
+        {renderScreens(publicScreenLoaders)}
+        {/* Losing the role closes these screens, with the personal data that they show. */}
+        {isStaff && renderScreens(staffScreenLoaders)}
       </Stack.Navigator>
       {children}
     </NavigationContainer>

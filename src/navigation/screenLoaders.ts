@@ -50,8 +50,8 @@ import type { ScreenProps, StackRoutes } from './routes';
 
 type ScreenLoaders = { [Name in keyof StackRoutes]: () => ComponentType<ScreenProps<Name>> };
 
-/** Metro inlines each import, so a screen's module is evaluated when it opens, not at start-up. */
-export const screenLoaders: ScreenLoaders = {
+// Metro inlines each import, so a screen's module is evaluated when it opens, not at start-up.
+export const publicScreenLoaders = {
   ReadingDetail: () => ReadingDetailScreen,
   ReadingForm: () => ReadingFormScreen,
   ReadingHolders: () => ReadingHoldersScreen,
@@ -80,8 +80,6 @@ export const screenLoaders: ScreenLoaders = {
   MyOrders: () => MyOrdersScreen,
   OrderDetail: () => OrderDetailScreen,
   OrderContract: () => OrderContractScreen,
-  StaffOrders: () => StaffOrdersScreen,
-  StaffOrder: () => StaffOrderScreen,
 
   SignIn: () => SignInScreen,
   Register: () => RegisterScreen,
@@ -93,9 +91,13 @@ export const screenLoaders: ScreenLoaders = {
   PrivacyNotice: () => PrivacyNoticeScreen,
   About: () => AboutScreen,
   Feedback: () => FeedbackScreen,
+} satisfies Partial<ScreenLoaders>;
+
+export const staffScreenLoaders: Omit<ScreenLoaders, keyof typeof publicScreenLoaders> = {
+  StaffOrders: () => StaffOrdersScreen,
+  StaffOrder: () => StaffOrderScreen,
   StaffMembers: () => StaffMembersScreen,
   StaffInbox: () => StaffInboxScreen,
-
   AudioRecordForm: () => AudioRecordFormScreen,
   FoundationForm: () => FoundationFormScreen,
   FreeBookForm: () => FreeBookFormScreen,
