@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { getUserKey } from '../../services/deviceStorage';
@@ -15,6 +20,7 @@ import { useErrorMessage } from '../useErrorMessage';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 
+const MUTATION_KEY = ['favourites'];
 const favouriteIdsSchema = z.array(z.string());
 
 function getFavouritesQueryKey(userId: string | undefined): QueryKey {
@@ -49,6 +55,7 @@ export function useFavourites(): Favourites {
   });
 
   const mutation = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: (change: FavouriteChange) => setFavourite(firebase, change),
     // Keeps the order of two quick taps.
     scope: { id: 'favourites' },
@@ -59,11 +66,14 @@ export function useFavourites(): Favourites {
     onError: (error) => showToast(getErrorMessage(error)),
   });
 
-  const pendingChange = mutation.isPending ? mutation.variables : null;
-  const sayingIds = useMemo(() => {
-    const savedIds = query.data ?? [];
-    return new Set(pendingChange ? applyChange(savedIds, pendingChange) : savedIds);
-  }, [query.data, pendingChange]);
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as FavouriteChange,
+  });
+  const sayingIds = useMemo(
+    () => new Set(pendingChanges.reduce(applyChange, query.data ?? [])),
+    [query.data, pendingChanges],
+  );
 
   function toggleFavourite(sayingId: string): void {
     const isFavourite = !sayingIds.has(sayingId);

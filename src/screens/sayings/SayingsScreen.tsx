@@ -15,6 +15,7 @@ import {
   filterSayings,
   type SayingFilter,
 } from '../../features/sayings/sayingFilter';
+import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useSignedInAction } from '../../hooks/account/useSignedInAction';
 import { useFavourites } from '../../hooks/sayings/useFavourites';
 import { useSayings } from '../../hooks/sayings/useSayings';
@@ -23,6 +24,7 @@ import { FacetChip } from './FacetChip';
 
 export function SayingsScreen({ route, navigation }: ScreenProps<'Sayings'>): ReactElement {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const runSignedIn = useSignedInAction();
   const sayings = useSayings();
   const favourites = useFavourites();
@@ -32,7 +34,8 @@ export function SayingsScreen({ route, navigation }: ScreenProps<'Sayings'>): Re
     () => sayings.data && filterSayings(sayings.data, filter, favourites.sayingIds),
     [sayings.data, filter, favourites.sayingIds],
   );
-  const isAwaitingFavourites = filter.isFavouritesOnly && favourites.query.data === undefined;
+  const isAwaitingFavourites =
+    filter.isFavouritesOnly && user !== null && favourites.query.data === undefined;
   const query = isAwaitingFavourites
     ? { ...favourites.query, data: undefined }
     : { ...sayings, data: matches };
