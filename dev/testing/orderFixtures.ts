@@ -13,7 +13,7 @@ import {
 import type { PaidBook } from '../../src/features/library/book';
 import { createOffer } from '../../src/features/orders/offer';
 import { orderSchema, type Order } from '../../src/features/orders/order';
-import type { PlaceOrderInput } from '../../src/features/orders/orderCallables';
+import type { PlaceOrderInput } from '../../src/features/orders/orderContracts';
 import type { OrderDetails } from '../../src/features/orders/orderForms';
 import type { OrderStatus } from '../../src/features/orders/orderStatus';
 import { adminFirestore } from '../admin';

@@ -2,13 +2,19 @@ import { region } from 'firebase-functions/v1';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import {
-  cancelAccountDeletion,
-  requestAccountDeletion,
+  cancelAccountDeletionContract,
+  requestAccountDeletionContract,
 } from '../../../src/features/account/deletion';
-import { setFeedbackResolved, submitFeedback } from '../../../src/features/account/feedback';
-import { createUserProfile } from '../../../src/features/account/registration';
-import { searchUsers, setUserRoles } from '../../../src/features/account/roles';
-import { redeemSignInCode, requestSignInCode } from '../../../src/features/account/signInCode';
+import {
+  setFeedbackResolvedContract,
+  submitFeedbackContract,
+} from '../../../src/features/account/feedback';
+import { createUserProfileContract } from '../../../src/features/account/registration';
+import { searchUsersContract, setUserRolesContract } from '../../../src/features/account/roles';
+import {
+  redeemSignInCodeContract,
+  requestSignInCodeContract,
+} from '../../../src/features/account/signInCode';
 import { FUNCTIONS_REGION } from '../../../src/features/common/callableContract';
 import { createCallable } from '../common/createCallable';
 import type { FunctionDependencies } from '../dependencies';
@@ -26,12 +32,15 @@ const ERASURE_TIMEOUT_SECONDS = 540;
 
 export function createAccountFunctions({ mailer }: FunctionDependencies): object {
   return {
-    createUserProfile: createCallable(createUserProfile, async (input, _caller, { auth }) => {
-      await createProfile(auth?.uid, input);
-      return null;
-    }),
+    createUserProfile: createCallable(
+      createUserProfileContract,
+      async (input, _caller, { auth }) => {
+        await createProfile(auth?.uid, input);
+        return null;
+      },
+    ),
 
-    requestSignInCode: createCallable(requestSignInCode, async ({ email, language }) => {
+    requestSignInCode: createCallable(requestSignInCodeContract, async ({ email, language }) => {
       await queueSignInCodeRequest(email, language, Date.now());
       return null;
     }),
@@ -43,31 +52,37 @@ export function createAccountFunctions({ mailer }: FunctionDependencies): object
       },
       ({ params }) => mailSignInCode(mailer, params.requestId, Date.now()),
     ),
-    redeemSignInCode: createCallable(redeemSignInCode, async ({ email, code }) => ({
+    redeemSignInCode: createCallable(redeemSignInCodeContract, async ({ email, code }) => ({
       customToken: await exchangeSignInCode(email, code, Date.now()),
     })),
 
-    searchUsers: createCallable(searchUsers, findUsers),
-    setUserRoles: createCallable(setUserRoles, async ({ userId, ...roles }) => {
+    searchUsers: createCallable(searchUsersContract, findUsers),
+    setUserRoles: createCallable(setUserRolesContract, async ({ userId, ...roles }) => {
       await applyRoles(userId, roles);
       return null;
     }),
 
-    submitFeedback: createCallable(submitFeedback, async (input, _caller, request) => {
+    submitFeedback: createCallable(submitFeedbackContract, async (input, _caller, request) => {
       const origin = { userId: request.auth?.uid, ipAddress: request.rawRequest.ip };
       await storeFeedback(input, origin, Date.now());
       return null;
     }),
-    setFeedbackResolved: createCallable(setFeedbackResolved, async ({ feedbackId, isResolved }) => {
-      await markFeedback(feedbackId, isResolved);
-      return null;
-    }),
+    setFeedbackResolved: createCallable(
+      setFeedbackResolvedContract,
+      async ({ feedbackId, isResolved }) => {
+        await markFeedback(feedbackId, isResolved);
+        return null;
+      },
+    ),
 
-    requestAccountDeletion: createCallable(requestAccountDeletion, async ({ language }, caller) => {
-      await scheduleDeletion(caller.id, language);
-      return null;
-    }),
-    cancelAccountDeletion: createCallable(cancelAccountDeletion, async (_input, caller) => {
+    requestAccountDeletion: createCallable(
+      requestAccountDeletionContract,
+      async ({ language }, caller) => {
+        await scheduleDeletion(caller.id, language);
+        return null;
+      },
+    ),
+    cancelAccountDeletion: createCallable(cancelAccountDeletionContract, async (_input, caller) => {
       await cancelDeletion(caller.id);
       return null;
     }),

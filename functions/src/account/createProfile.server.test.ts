@@ -3,7 +3,7 @@ import { adminAuth, adminFirestore } from '../../../dev/admin';
 import { createGuestClient, createSignedInClient } from '../../../dev/nodeClients';
 import { readProfile } from '../../../dev/testing/accountFixtures';
 import { buildTestLogin, createTestUser } from '../../../dev/testing/testUsers';
-import { createUserProfile } from '../../../src/features/account/registration';
+import { createUserProfileContract } from '../../../src/features/account/registration';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 
 const input = {
@@ -23,7 +23,7 @@ async function createUserWithoutProfile() {
 it('creates an active profile with the address of the sign-in', async () => {
   const user = await createUserWithoutProfile();
 
-  await callFunction(user.client, createUserProfile, input);
+  await callFunction(user.client, createUserProfileContract, input);
 
   expect(await readProfile(user.id)).toMatchObject({
     email: user.email,
@@ -36,7 +36,7 @@ it('creates an active profile with the address of the sign-in', async () => {
 it('records the acknowledgement and the consent, each with its version and time', async () => {
   const user = await createUserWithoutProfile();
 
-  await callFunction(user.client, createUserProfile, input);
+  await callFunction(user.client, createUserProfileContract, input);
 
   const record = { version: 1, recordedAt: expect.any(Timestamp) };
   expect(await readProfile(user.id)).toMatchObject({
@@ -48,7 +48,11 @@ it('records the acknowledgement and the consent, each with its version and time'
 it('ignores roles in the request', async () => {
   const user = await createUserWithoutProfile();
 
-  await callFunction(user.client, createUserProfile, { ...input, isMember: true, isStaff: true });
+  await callFunction(user.client, createUserProfileContract, {
+    ...input,
+    isMember: true,
+    isStaff: true,
+  });
 
   expect(await readProfile(user.id)).toMatchObject({ isMember: false, isStaff: false });
 });
@@ -56,13 +60,13 @@ it('ignores roles in the request', async () => {
 it.each(['hasReadNotice', 'hasGivenConsent'])('refuses a request without %s', async (field) => {
   const user = await createUserWithoutProfile();
 
-  const call = callFunction(user.client, createUserProfile, { ...input, [field]: false });
+  const call = callFunction(user.client, createUserProfileContract, { ...input, [field]: false });
 
   await expect(call).rejects.toMatchObject({ code: 'invalidInput' });
 });
 
 it('refuses a guest', async () => {
-  const call = callFunction(createGuestClient(), createUserProfile, input);
+  const call = callFunction(createGuestClient(), createUserProfileContract, input);
 
   await expect(call).rejects.toMatchObject({ code: 'signInRequired' });
 });
@@ -71,7 +75,7 @@ it('leaves an existing profile as it is', async () => {
   const member = await createTestUser({ isMember: true });
   const profile = await readProfile(member.id);
 
-  await callFunction(member.client, createUserProfile, input);
+  await callFunction(member.client, createUserProfileContract, input);
 
   expect(await readProfile(member.id)).toEqual(profile);
 });
@@ -80,7 +84,7 @@ it('does not revive a deleted account', async () => {
   const user = await createTestUser();
   await adminFirestore.doc(`users/${user.id}`).update({ status: 'deleted' });
 
-  await callFunction(user.client, createUserProfile, input);
+  await callFunction(user.client, createUserProfileContract, input);
 
   expect((await readProfile(user.id)).status).toBe('deleted');
 });

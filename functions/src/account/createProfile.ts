@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { getInitials } from '../../../src/features/account/initials';
-import type { createUserProfile } from '../../../src/features/account/registration';
+import type { createUserProfileContract } from '../../../src/features/account/registration';
 import { AppError } from '../../../src/features/common/appError';
 import { firestore } from '../common/database';
 import { findAuthUser } from './authUsers';
@@ -9,7 +9,7 @@ import { findAuthUser } from './authUsers';
 /** Creates the caller's profile with its consent records. An existing profile stays as it is. */
 export async function createProfile(
   userId: string | undefined,
-  { displayName, noticeVersion, language }: z.output<typeof createUserProfile.input>,
+  { displayName, noticeVersion, language }: z.output<typeof createUserProfileContract.input>,
 ): Promise<void> {
   // An ID token outlives a deleted sign-in.
   const authUser = userId ? await findAuthUser({ uid: userId }) : null;

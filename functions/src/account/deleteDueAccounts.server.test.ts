@@ -3,8 +3,8 @@ import { backdateDeletionRequest, readProfile } from '../../../dev/testing/accou
 import { resetData } from '../../../dev/testing/resetData';
 import { buildTestLogin, createTestUser } from '../../../dev/testing/testUsers';
 import {
-  cancelAccountDeletion,
-  requestAccountDeletion,
+  cancelAccountDeletionContract,
+  requestAccountDeletionContract,
 } from '../../../src/features/account/deletion';
 import { DAY_MS } from '../../../src/features/common/dates';
 import { callFunction } from '../../../src/services/firebase/callFunction';
@@ -21,7 +21,7 @@ const WAITING = { ...KEPT, status: 'pendingDeletion' };
 const ERASED = { status: 'deleted', hasEmail: false, hasSignIn: false };
 
 const requestDeletion = ({ client }) =>
-  callFunction(client, requestAccountDeletion, { language: 'tr' });
+  callFunction(client, requestAccountDeletionContract, { language: 'tr' });
 
 async function readAccountState(userId) {
   const { status, email } = await readProfile(userId);
@@ -54,7 +54,7 @@ describe('a deletion request', () => {
   it('has no effect once cancelled', async () => {
     const user = await createTestUser();
     await requestDeletion(user);
-    await callFunction(user.client, cancelAccountDeletion, null);
+    await callFunction(user.client, cancelAccountDeletionContract, null);
 
     await deleteDueAccounts(Date.now() + 31 * DAY_MS);
 

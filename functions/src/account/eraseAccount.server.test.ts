@@ -16,7 +16,7 @@ import { resetData } from '../../../dev/testing/resetData';
 import { buildTestLogin, createTestUser } from '../../../dev/testing/testUsers';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { testLogins } from '../../../dev/testLogins';
-import { changeOrderStatusContract } from '../../../src/features/orders/orderCallables';
+import { changeOrderStatusContract } from '../../../src/features/orders/orderContracts';
 import { saveProfileDetails } from '../../../src/services/firebase/users';
 import { deleteDueAccounts } from './deleteDueAccounts';
 import { DELETION_PAGE_SIZE } from './deleteDocuments';

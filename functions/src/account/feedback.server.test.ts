@@ -4,7 +4,7 @@ import { createGuestClient } from '../../../dev/nodeClients';
 import { storeReading } from '../../../dev/seed/readingDocuments';
 import { resetData } from '../../../dev/testing/resetData';
 import { createTestUser } from '../../../dev/testing/testUsers';
-import { submitFeedback } from '../../../src/features/account/feedback';
+import { submitFeedbackContract } from '../../../src/features/account/feedback';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 import { FEEDBACK_RATE_LIMIT, storeFeedback } from './feedback';
 
@@ -22,7 +22,7 @@ beforeEach(resetData);
 it('stores a guest’s feedback without a sender', async () => {
   const feedback = buildFeedback();
 
-  await callFunction(createGuestClient(), submitFeedback, feedback);
+  await callFunction(createGuestClient(), submitFeedbackContract, feedback);
 
   expect(await readFeedback()).toMatchObject([{ text: feedback.text, userId: null, sender: null }]);
 });
@@ -30,7 +30,7 @@ it('stores a guest’s feedback without a sender', async () => {
 it('stores a user’s feedback with their name and address', async () => {
   const { id, displayName, email, client } = await createTestUser();
 
-  await callFunction(client, submitFeedback, buildFeedback());
+  await callFunction(client, submitFeedbackContract, buildFeedback());
 
   expect(await readFeedback()).toMatchObject([{ userId: id, sender: { displayName, email } }]);
 });
@@ -39,13 +39,17 @@ it('stores nothing about a deleted account that still has a token', async () => 
   const { id, client } = await createTestUser();
   await adminFirestore.doc(`users/${id}`).update({ status: 'deleted' });
 
-  await callFunction(client, submitFeedback, buildFeedback());
+  await callFunction(client, submitFeedbackContract, buildFeedback());
 
   expect(await readFeedback()).toMatchObject([{ userId: null, sender: null }]);
 });
 
 it.each([9, 2001])('refuses %i characters', async (length) => {
-  const call = callFunction(createGuestClient(), submitFeedback, buildFeedback('a'.repeat(length)));
+  const call = callFunction(
+    createGuestClient(),
+    submitFeedbackContract,
+    buildFeedback('a'.repeat(length)),
+  );
 
   await expect(call).rejects.toMatchObject({ code: 'invalidInput' });
 });
@@ -54,8 +58,8 @@ it('stores a repeated request once', async () => {
   const client = createGuestClient();
   const feedback = buildFeedback();
 
-  await callFunction(client, submitFeedback, feedback);
-  await callFunction(client, submitFeedback, feedback);
+  await callFunction(client, submitFeedbackContract, feedback);
+  await callFunction(client, submitFeedbackContract, feedback);
 
   expect(await readFeedback()).toHaveLength(1);
 });
@@ -63,7 +67,11 @@ it('stores a repeated request once', async () => {
 it('stores a report that gives no reason', async () => {
   const readingId = await storeReading();
 
-  await callFunction(createGuestClient(), submitFeedback, { id: 'id', kind: 'report', readingId });
+  await callFunction(createGuestClient(), submitFeedbackContract, {
+    id: 'id',
+    kind: 'report',
+    readingId,
+  });
 
   expect(await readFeedback()).toMatchObject([{ kind: 'report', readingId, text: '' }]);
 });
@@ -71,7 +79,7 @@ it('stores a report that gives no reason', async () => {
 it('refuses a report of an unknown reading', async () => {
   const report = { id: 'id', kind: 'report', readingId: 'unknown' };
 
-  const call = callFunction(createGuestClient(), submitFeedback, report);
+  const call = callFunction(createGuestClient(), submitFeedbackContract, report);
 
   await expect(call).rejects.toMatchObject({ code: 'notFound' });
 });

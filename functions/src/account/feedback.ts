@@ -1,6 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { feedbackSchema, type submitFeedback } from '../../../src/features/account/feedback';
+import {
+  feedbackSchema,
+  type submitFeedbackContract,
+} from '../../../src/features/account/feedback';
 import { AppError } from '../../../src/features/common/appError';
 import { HOUR_MS } from '../../../src/features/common/dates';
 import { firestore, parseDocument } from '../common/database';
@@ -20,7 +23,7 @@ interface FeedbackOrigin {
 
 /** Stores feedback or a report. A caller without a live profile counts as a guest. */
 export async function storeFeedback(
-  input: z.output<typeof submitFeedback.input>,
+  input: z.output<typeof submitFeedbackContract.input>,
   { userId, ipAddress }: FeedbackOrigin,
   now: number,
 ): Promise<void> {

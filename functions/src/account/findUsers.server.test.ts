@@ -1,7 +1,7 @@
 import { createAccount } from '../../../dev/seed/accounts';
 import { resetData } from '../../../dev/testing/resetData';
 import { buildTestLogin, createTestUser } from '../../../dev/testing/testUsers';
-import { searchUsers } from '../../../src/features/account/roles';
+import { searchUsersContract } from '../../../src/features/account/roles';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 import { USER_PAGE_SIZE } from './findUsers';
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 const addAccount = (overrides) => createAccount(buildTestLogin(overrides));
 const findPage = (emailPrefix, cursor = null) =>
-  callFunction(staff.client, searchUsers, { emailPrefix, cursor });
+  callFunction(staff.client, searchUsersContract, { emailPrefix, cursor });
 const getEmails = ({ users }) => users.map(({ email }) => email);
 
 it('finds users by the start of their address, however it is typed', async () => {

@@ -1,6 +1,6 @@
 import { Filter, type Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import type { searchUsers } from '../../../src/features/account/roles';
+import type { searchUsersContract } from '../../../src/features/account/roles';
 import { userProfileSchema } from '../../../src/features/account/userProfile';
 import { auth, firestore, parseDocument } from '../common/database';
 import { hasVerifiedEmail } from './authUsers';
@@ -21,7 +21,9 @@ function createUsersQuery(emailPrefix: string): Query {
 export async function findUsers({
   emailPrefix,
   cursor,
-}: z.output<typeof searchUsers.input>): Promise<z.output<typeof searchUsers.output>> {
+}: z.output<typeof searchUsersContract.input>): Promise<
+  z.output<typeof searchUsersContract.output>
+> {
   const query = createUsersQuery(emailPrefix).limit(USER_PAGE_SIZE);
   const { docs } = await (cursor ? query.startAfter(cursor) : query).get();
   const profiles = docs.map((snapshot) => parseDocument(snapshot, userProfileSchema));

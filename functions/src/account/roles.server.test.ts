@@ -2,7 +2,7 @@ import { adminAuth } from '../../../dev/admin';
 import { backdateDeletionRequest, readProfile } from '../../../dev/testing/accountFixtures';
 import { resetData } from '../../../dev/testing/resetData';
 import { createTestUser } from '../../../dev/testing/testUsers';
-import { setUserRoles } from '../../../src/features/account/roles';
+import { setUserRolesContract } from '../../../src/features/account/roles';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 import { applyRoles } from './roles';
 
@@ -18,7 +18,8 @@ beforeEach(async () => {
   staff = await createTestUser({ isStaff: true });
 });
 
-const setRoles = (userId, roles) => callFunction(staff.client, setUserRoles, { userId, ...roles });
+const setRoles = (userId, roles) =>
+  callFunction(staff.client, setUserRolesContract, { userId, ...roles });
 
 it('grants a role in both the claims and the profile', async () => {
   const user = await createTestUser();
@@ -41,7 +42,11 @@ it('revokes a role in both the claims and the profile', async () => {
 it('refuses a member who grants themselves staff', async () => {
   const { id, client } = await createTestUser({ isMember: true });
 
-  const call = callFunction(client, setUserRoles, { userId: id, isMember: true, isStaff: true });
+  const call = callFunction(client, setUserRolesContract, {
+    userId: id,
+    isMember: true,
+    isStaff: true,
+  });
 
   await expect(call).rejects.toMatchObject({ code: 'permissionDenied' });
 });

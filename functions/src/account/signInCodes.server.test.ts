@@ -5,7 +5,7 @@ import { createAccount } from '../../../dev/seed/accounts';
 import { readAllDocuments, waitForSignInCode } from '../../../dev/testing/accountFixtures';
 import { buildTestLogin } from '../../../dev/testing/testUsers';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import { requestSignInCode } from '../../../src/features/account/signInCode';
+import { requestSignInCodeContract } from '../../../src/features/account/signInCode';
 import { DAY_MS, MINUTE_MS } from '../../../src/features/common/dates';
 import { signInWithCode } from '../../../src/services/firebase/authentication';
 import { callFunction } from '../../../src/services/firebase/callFunction';
@@ -20,7 +20,7 @@ import {
 const WRONG_CODE_ERROR = { code: 'wrongSignInCode' };
 
 const requestCode = (email) =>
-  callFunction(createGuestClient(), requestSignInCode, { email, language: 'tr' });
+  callFunction(createGuestClient(), requestSignInCodeContract, { email, language: 'tr' });
 const redeemCode = (email, code) => exchangeSignInCode(email, code, Date.now());
 const waitForRequestsHandled = () =>
   waitUntil(async () => (await adminFirestore.collection('signInCodeRequests').get()).empty);

@@ -3,7 +3,7 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
-  requestSignInCode,
+  requestSignInCodeContract,
 } from '../../../src/features/account/signInCode';
 import { AppError } from '../../../src/features/common/appError';
 import { DAY_MS, MINUTE_MS } from '../../../src/features/common/dates';
@@ -72,7 +72,7 @@ export async function mailSignInCode(
   if (!request) {
     return;
   }
-  const { email, language } = requestSignInCode.input.parse(request);
+  const { email, language } = requestSignInCodeContract.input.parse(request);
   const authUser = await findAuthUser({ email });
   if (!authUser || authUser.disabled) {
     return;

@@ -1,5 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { anonymiseContract } from '../../../src/features/orders/contract';
+import { anonymiseContract } from '../../../src/features/orders/salesContract';
 import { orderSchema } from '../../../src/features/orders/order';
 import { isFinalStatus } from '../../../src/features/orders/orderStatus';
 import { firestore, parseDocument } from '../common/database';

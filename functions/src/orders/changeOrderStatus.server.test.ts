@@ -1,7 +1,7 @@
 import { adminFirestore } from '../../../dev/admin';
 import { readOrder, readStock, saveOrder, savePaidBook } from '../../../dev/testing/orderFixtures';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
-import { changeOrderStatusContract } from '../../../src/features/orders/orderCallables';
+import { changeOrderStatusContract } from '../../../src/features/orders/orderContracts';
 import { ORDER_STATUSES, type OrderStatus } from '../../../src/features/orders/orderStatus';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 

@@ -1,7 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/features/common/appError';
 import { orderSchema, type Order } from '../../../src/features/orders/order';
-import type { ChangeOrderStatusInput } from '../../../src/features/orders/orderCallables';
+import type { ChangeOrderStatusInput } from '../../../src/features/orders/orderContracts';
 import { canChangeStatus, isFinalStatus } from '../../../src/features/orders/orderStatus';
 import { firestore, parseDocument } from '../common/database';
 import { queueNotification } from '../notifications/queueNotification';

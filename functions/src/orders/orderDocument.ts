@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { Language } from '../../../src/features/common/schemas';
 import type { PaidBook } from '../../../src/features/library/book';
-import { buildContract } from '../../../src/features/orders/contract';
+import { buildContract } from '../../../src/features/orders/salesContract';
 import { calculateTotal } from '../../../src/features/orders/money';
 import type { Offer } from '../../../src/features/orders/offer';
 import { ORDER_SCHEMA_VERSION, type orderSchema } from '../../../src/features/orders/order';

@@ -2,7 +2,7 @@ import {
   changeOrderStatusContract,
   placeOrderContract,
   sendWithdrawalNoticeContract,
-} from '../../../src/features/orders/orderCallables';
+} from '../../../src/features/orders/orderContracts';
 import { createCallable } from '../common/createCallable';
 import { changeOrderStatus } from './changeOrderStatus';
 import { placeOrder } from './placeOrder';

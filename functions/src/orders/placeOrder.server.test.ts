@@ -13,11 +13,11 @@ import { sampleBook, sampleSeller } from '../../../dev/testing/orderSamples';
 import { resetData } from '../../../dev/testing/resetData';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import { FOUNDATION_SETTINGS_PATH } from '../../../src/features/foundation/foundationSettings';
-import { buildContract } from '../../../src/features/orders/contract';
+import { buildContract } from '../../../src/features/orders/salesContract';
 import {
   placeOrderContract,
   type PlaceOrderInput,
-} from '../../../src/features/orders/orderCallables';
+} from '../../../src/features/orders/orderContracts';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 
 let buyer: TestUser;

@@ -4,7 +4,7 @@ import { AppError } from '../../../src/features/common/appError';
 import { FOUNDATION_SETTINGS_PATH } from '../../../src/features/foundation/foundationSettings';
 import { bookSchema } from '../../../src/features/library/book';
 import { createOffer } from '../../../src/features/orders/offer';
-import type { PlaceOrderInput } from '../../../src/features/orders/orderCallables';
+import type { PlaceOrderInput } from '../../../src/features/orders/orderContracts';
 import {
   assertAvailable,
   assertOfferUnchanged,

@@ -2,7 +2,7 @@ import { waitForMail } from '../../../dev/mail/waitForMail';
 import { readOrder, saveOrder, saveSeller } from '../../../dev/testing/orderFixtures';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import { DAY_MS } from '../../../src/features/common/dates';
-import { sendWithdrawalNoticeContract } from '../../../src/features/orders/orderCallables';
+import { sendWithdrawalNoticeContract } from '../../../src/features/orders/orderContracts';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 
 let buyer: TestUser;

@@ -3,7 +3,7 @@ import type { CurrentUser } from '../../../src/features/account/userProfile';
 import { AppError } from '../../../src/features/common/appError';
 import { FOUNDATION_SETTINGS_PATH } from '../../../src/features/foundation/foundationSettings';
 import { orderSchema } from '../../../src/features/orders/order';
-import type { WithdrawalNoticeInput } from '../../../src/features/orders/orderCallables';
+import type { WithdrawalNoticeInput } from '../../../src/features/orders/orderContracts';
 import { findWithdrawalBlocker } from '../../../src/features/orders/withdrawal';
 import { firestore, parseDocument } from '../common/database';
 import { queueMail } from '../mail/queueMail';

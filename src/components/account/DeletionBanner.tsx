@@ -1,7 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cancelAccountDeletion, getDeletionTime } from '../../features/account/deletion';
+import { cancelAccountDeletionContract, getDeletionTime } from '../../features/account/deletion';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useCallable } from '../../hooks/useCallable';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -15,7 +15,7 @@ export function DeletionBanner(): ReactElement | null {
   const formatDate = useFormatDate();
   const getErrorMessage = useErrorMessage();
   const requestedAt = useCurrentUser()?.deletionRequestedAt;
-  const cancellation = useCallable(cancelAccountDeletion);
+  const cancellation = useCallable(cancelAccountDeletionContract);
 
   function cancelDeletion(): void {
     cancellation.mutate(null, {

@@ -11,7 +11,7 @@ export function getDeletionTime(requestedAt: number): number {
   return requestedAt + DELETION_DELAY_MS;
 }
 
-export const requestAccountDeletion = defineCallable({
+export const requestAccountDeletionContract = defineCallable({
   name: 'requestAccountDeletion',
   role: 'user',
   /** `language` is that of the confirmation e-mail. */
@@ -19,7 +19,7 @@ export const requestAccountDeletion = defineCallable({
   output: z.null(),
 });
 
-export const cancelAccountDeletion = defineCallable({
+export const cancelAccountDeletionContract = defineCallable({
   name: 'cancelAccountDeletion',
   role: 'user',
   input: z.null(),

@@ -17,7 +17,7 @@ export const reportReasonSchema = createParagraphSchema({
   errorCode: 'reportReasonLength',
 });
 
-export const submitFeedback = defineCallable({
+export const submitFeedbackContract = defineCallable({
   name: 'submitFeedback',
   role: 'guest',
   input: z.discriminatedUnion('kind', [
@@ -32,7 +32,7 @@ export const submitFeedback = defineCallable({
   output: z.null(),
 });
 
-export const setFeedbackResolved = defineCallable({
+export const setFeedbackResolvedContract = defineCallable({
   name: 'setFeedbackResolved',
   role: 'staff',
   input: z.object({ feedbackId: documentIdSchema, isResolved: z.boolean() }),

@@ -8,7 +8,7 @@ import {
   withErrorCode,
 } from '../common/schemas';
 
-export const displayNameSchema = createLineSchema({
+const displayNameSchema = createLineSchema({
   min: 2,
   max: 60,
   errorCode: 'invalidDisplayName',
@@ -41,7 +41,7 @@ export const registrationSchema = newProfileSchema.extend({
 export type Registration = z.infer<typeof registrationSchema>;
 
 /** Open to `guest` because the caller has a sign-in but no profile yet. */
-export const createUserProfile = defineCallable({
+export const createUserProfileContract = defineCallable({
   name: 'createUserProfile',
   role: 'guest',
   input: newProfileSchema.extend({

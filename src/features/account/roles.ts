@@ -17,7 +17,7 @@ const userSummarySchema = rolesSchema.extend({
 export type UserSummary = z.infer<typeof userSummarySchema>;
 
 /** Lists the users whose address starts with `emailPrefix`; if it is empty, members and staff. */
-export const searchUsers = defineCallable({
+export const searchUsersContract = defineCallable({
   name: 'searchUsers',
   role: 'staff',
   input: z.object({ emailPrefix: emailTextSchema, cursor: z.string().max(254).nullable() }),
@@ -25,7 +25,7 @@ export const searchUsers = defineCallable({
   isReadOnly: true,
 });
 
-export const setUserRoles = defineCallable({
+export const setUserRolesContract = defineCallable({
   name: 'setUserRoles',
   role: 'staff',
   input: rolesSchema.extend({ userId: documentIdSchema }),

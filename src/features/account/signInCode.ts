@@ -5,20 +5,20 @@ import { emailSchema, languageSchema, withErrorCode } from '../common/schemas';
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), withErrorCode('signInCodeFormat'));
 
 /** The reply is the same whether or not the address has an account. */
-export const requestSignInCode = defineCallable({
+export const requestSignInCodeContract = defineCallable({
   name: 'requestSignInCode',
   role: 'guest',
   input: z.object({ email: emailSchema, language: languageSchema }),
   output: z.null(),
 });
 
-export const redeemSignInCode = defineCallable({
+export const redeemSignInCodeContract = defineCallable({
   name: 'redeemSignInCode',
   role: 'guest',
   input: z.object({ email: emailSchema, code: signInCodeSchema }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema, languageSchema } from '../common/schemas';
-import { contractSchema } from './contract';
+import { contractSchema } from './salesContract';
 import { orderStatusSchema } from './orderStatus';
 
 export const ORDER_SCHEMA_VERSION = 1;

@@ -4,7 +4,7 @@ import type { FoundationSettings } from '../foundation/foundationSettings';
 import type { PaidBook } from '../library/book';
 import { formatPrice } from './money';
 import { findOrderBlocker, isSameOffer, type Offer } from './offer';
-import type { PlaceOrderInput } from './orderCallables';
+import type { PlaceOrderInput } from './orderContracts';
 
 export function assertVerifiedEmail(buyer: CurrentUser): void {
   if (!buyer.isEmailVerified) {

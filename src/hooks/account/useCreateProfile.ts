@@ -1,5 +1,5 @@
 import { PRIVACY_NOTICE_VERSION } from '../../features/account/privacyNotice';
-import { createUserProfile, type NewProfile } from '../../features/account/registration';
+import { createUserProfileContract, type NewProfile } from '../../features/account/registration';
 import { sendVerificationLink } from '../../services/firebase/authentication';
 import { callFunction } from '../../services/firebase/callFunction';
 import { useLanguage } from '../useLanguage';
@@ -14,7 +14,7 @@ export function useCreateProfile(): (profile: NewProfile) => Promise<void> {
 
   // The fields are listed so that a registration form's password is not sent along.
   return async ({ displayName, hasReadNotice, hasGivenConsent }) => {
-    await callFunction(firebase, createUserProfile, {
+    await callFunction(firebase, createUserProfileContract, {
       displayName,
       hasReadNotice,
       hasGivenConsent,

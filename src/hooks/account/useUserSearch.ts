@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { searchUsers, type UserSummary } from '../../features/account/roles';
+import { searchUsersContract, type UserSummary } from '../../features/account/roles';
 import { callFunction } from '../../services/firebase/callFunction';
 import type { ListQueryState } from '../queryState';
 import { useServices } from '../useServices';
@@ -11,7 +11,7 @@ export function useUserSearch(emailPrefix: string): ListQueryState<UserSummary> 
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [...USER_SEARCH_KEY, emailPrefix],
     queryFn: ({ pageParam }) =>
-      callFunction(firebase, searchUsers, { emailPrefix, cursor: pageParam }),
+      callFunction(firebase, searchUsersContract, { emailPrefix, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.users),

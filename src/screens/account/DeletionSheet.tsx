@@ -9,7 +9,10 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { DELETION_DELAY_DAYS, requestAccountDeletion } from '../../features/account/deletion';
+import {
+  DELETION_DELAY_DAYS,
+  requestAccountDeletionContract,
+} from '../../features/account/deletion';
 import { addDays } from '../../features/common/dates';
 import { useCallable } from '../../hooks/useCallable';
 import { useToday } from '../../hooks/useClock';
@@ -34,7 +37,7 @@ export function DeletionSheet({ isOpen, onClose }: DeletionSheetProps): ReactEle
   const language = useLanguage();
   const formatDate = useFormatDate();
   const date = formatDate(addDays(useToday(), DELETION_DELAY_DAYS), 'date');
-  const request = useCallable(requestAccountDeletion);
+  const request = useCallable(requestAccountDeletionContract);
 
   function closeSheet(): void {
     request.reset();

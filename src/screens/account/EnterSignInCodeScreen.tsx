@@ -8,8 +8,8 @@ import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
 import {
-  redeemSignInCode,
-  requestSignInCode,
+  redeemSignInCodeContract,
+  requestSignInCodeContract,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '../../features/account/signInCode';
 import { useFinishSignIn } from '../../hooks/account/useFinishSignIn';
@@ -27,10 +27,10 @@ export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>)
   const { firebase } = useServices();
   const language = useLanguage();
   const finishSignIn = useFinishSignIn();
-  const request = useCallable(requestSignInCode);
+  const request = useCallable(requestSignInCodeContract);
   const isCodeRedeemed = useRef(false);
   const form = useForm({
-    resolver: zodResolver(redeemSignInCode.input),
+    resolver: zodResolver(redeemSignInCodeContract.input),
     defaultValues: { email, code: '' },
   });
 

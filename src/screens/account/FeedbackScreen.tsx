@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import {
   feedbackTextSchema,
   MAX_FEEDBACK_LENGTH,
-  submitFeedback,
+  submitFeedbackContract,
 } from '../../features/account/feedback';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useCallable } from '../../hooks/useCallable';
@@ -24,7 +24,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
   const { t } = useTranslation();
   const user = useCurrentUser();
   const feedbackId = useDocumentId();
-  const submission = useCallable(submitFeedback);
+  const submission = useCallable(submitFeedbackContract);
   const form = useForm({ resolver: zodResolver(feedbackFormSchema), defaultValues: { text: '' } });
   const { length } = useWatch({ control: form.control, name: 'text' });
 

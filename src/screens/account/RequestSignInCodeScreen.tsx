@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestSignInCode } from '../../features/account/signInCode';
+import { requestSignInCodeContract } from '../../features/account/signInCode';
 import { useCallable } from '../../hooks/useCallable';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,7 +12,7 @@ export function RequestSignInCodeScreen({
 }: ScreenProps<'RequestSignInCode'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const request = useCallable(requestSignInCode);
+  const request = useCallable(requestSignInCodeContract);
 
   async function requestCode(email: string): Promise<void> {
     await request.mutateAsync({ email, language });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { Contract } from '../../features/orders/contract';
+import type { Contract } from '../../features/orders/salesContract';
 
 /** Uses no text smaller than `body`: the regulation asks for at least 12 points. */
 export function ContractParts({ contract }: { contract: Contract }): ReactElement {

@@ -10,7 +10,7 @@ import type { Order } from '../../features/orders/order';
 import {
   changeOrderStatusContract,
   type ChangeOrderStatusInput,
-} from '../../features/orders/orderCallables';
+} from '../../features/orders/orderContracts';
 import { shipmentSchema } from '../../features/orders/orderForms';
 import { getNextStatuses, type NextOrderStatus } from '../../features/orders/orderStatus';
 import { STAFF_ORDERS_QUERY_KEY } from '../../hooks/orders/useStaffOrders';

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormTextField } from '../../components/FormFields';
-import { sendWithdrawalNoticeContract } from '../../features/orders/orderCallables';
+import { sendWithdrawalNoticeContract } from '../../features/orders/orderContracts';
 import { withdrawalNoticeSchema } from '../../features/orders/orderForms';
 import { useCallable } from '../../hooks/useCallable';
 import { showToast } from '../../store/toastStore';

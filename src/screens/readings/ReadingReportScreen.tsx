@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
-import { reportReasonSchema, submitFeedback } from '../../features/account/feedback';
+import { reportReasonSchema, submitFeedbackContract } from '../../features/account/feedback';
 import { useCallable } from '../../hooks/useCallable';
 import { useDocumentId } from '../../hooks/useDocumentId';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,7 +20,7 @@ export function ReadingReportScreen({
 }: ScreenProps<'ReadingReport'>): ReactElement {
   const { t } = useTranslation();
   const id = useDocumentId();
-  const mutation = useCallable(submitFeedback);
+  const mutation = useCallable(submitFeedbackContract);
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { text: '' } });
 
   async function sendReport({ text }: { text: string }): Promise<void> {

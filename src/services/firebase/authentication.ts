@@ -9,7 +9,7 @@ import {
   type User,
 } from 'firebase/auth';
 import type { Credentials, Registration } from '../../features/account/registration';
-import { redeemSignInCode } from '../../features/account/signInCode';
+import { redeemSignInCodeContract } from '../../features/account/signInCode';
 import { AppError, hasErrorCode, type ErrorCode } from '../../features/common/appError';
 import type { Language } from '../../features/common/schemas';
 import { withTimeout } from '../../features/common/withTimeout';
@@ -63,7 +63,7 @@ export async function signInWithCode(
   client: FirebaseClient,
   emailAndCode: { email: string; code: string },
 ): Promise<void> {
-  const { customToken } = await callFunction(client, redeemSignInCode, emailAndCode);
+  const { customToken } = await callFunction(client, redeemSignInCodeContract, emailAndCode);
   await sendAuthRequest(client, () => signInWithCustomToken(client.auth, customToken));
 }
 

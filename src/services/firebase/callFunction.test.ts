@@ -1,5 +1,5 @@
 import { httpsCallable } from 'firebase/functions';
-import { cancelAccountDeletion } from '../../features/account/deletion';
+import { cancelAccountDeletionContract } from '../../features/account/deletion';
 import { callFunction } from './callFunction';
 import { REQUEST_TIMEOUT_MS } from './client';
 
@@ -21,7 +21,7 @@ it.each([
     { authStateReady: async () => {}, currentUser: { getIdToken: resolveAfterTimeout } },
   ],
 ])('never sends a call for which %s arrives after the timeout', async (_cause, auth) => {
-  const call = callFunction({ auth, isOnline: () => true }, cancelAccountDeletion, null);
+  const call = callFunction({ auth, isOnline: () => true }, cancelAccountDeletionContract, null);
   const settledCall = call.catch((error) => error);
 
   await jest.advanceTimersByTimeAsync(2 * REQUEST_TIMEOUT_MS);

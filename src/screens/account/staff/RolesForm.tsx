@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { ToggleRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { setUserRoles, type UserSummary } from '../../../features/account/roles';
+import { setUserRolesContract, type UserSummary } from '../../../features/account/roles';
 import { useCurrentUser } from '../../../hooks/account/useCurrentUser';
 import { USER_SEARCH_KEY } from '../../../hooks/account/useUserSearch';
 import { useCallable } from '../../../hooks/useCallable';
@@ -22,7 +22,7 @@ export function RolesForm({ user, onSaved }: RolesFormProps): ReactElement {
   const [isMember, setIsMember] = useState(user.isMember);
   const [isStaff, setIsStaff] = useState(user.isStaff);
   const isOwnAccount = useCurrentUser()?.id === user.id;
-  const roleChange = useCallable(setUserRoles, USER_SEARCH_KEY);
+  const roleChange = useCallable(setUserRolesContract, USER_SEARCH_KEY);
 
   function confirmSave(): void {
     onSaved();

@@ -6,7 +6,7 @@ import { List } from '../../../components/List';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { setFeedbackResolved, type Feedback } from '../../../features/account/feedback';
+import { setFeedbackResolvedContract, type Feedback } from '../../../features/account/feedback';
 import { useInbox } from '../../../hooks/account/useInbox';
 import { useCallable } from '../../../hooks/useCallable';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -20,7 +20,7 @@ export function StaffInboxScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('open');
   const inbox = useInbox(segment === 'resolved');
-  const resolution = useCallable(setFeedbackResolved);
+  const resolution = useCallable(setFeedbackResolvedContract);
 
   function toggleResolved({ id, isResolved }: Feedback): void {
     resolution

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { sampleBook, sampleDetails, sampleSeller } from '../../../dev/testing/orderSamples';
 import { LANGUAGES, type Language } from '../common/schemas';
-import { buildContract, type Contract } from './contract';
+import { buildContract, type Contract } from './salesContract';
 import { CONTRACT_VERSION, createOffer } from './offer';
 
 /** When the wording changes, raise `CONTRACT_VERSION` and add its checksum here. */
