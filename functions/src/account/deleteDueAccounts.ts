@@ -9,7 +9,7 @@ export const ACCOUNT_PAGE_SIZE = 10;
 /** Runs `action` for each profile, a page at a time, and returns the ids for which it failed. */
 async function processAccounts(
   profilesQuery: Query,
-  action: (userId: string) => Promise<unknown>,
+  action: (userId: string) => Promise<void>,
 ): Promise<string[]> {
   const failedUserIds: string[] = [];
   const pageQuery = profilesQuery.limit(ACCOUNT_PAGE_SIZE);

@@ -175,6 +175,16 @@ it('erases the account of a sign-in that is deleted directly in Auth', async () 
   expect(await findTraces(user)).toEqual([`orders/${shippedOrderId}`, `users/${user.id}`]);
 });
 
+it('finishes the erasure of a deleted sign-in whose account is already marked', async () => {
+  const { user, shippedOrderId } = await createAccountWithData();
+  await markAccountDeleted(user.id, () => true);
+
+  await adminAuth.deleteUser(user.id);
+
+  await waitForConfirmation(user);
+  expect(await findTraces(user)).toEqual([`orders/${shippedOrderId}`, `users/${user.id}`]);
+});
+
 it('ignores a late deletion event for a sign-in that exists again', async () => {
   const user = await createTestUser();
 

@@ -21,18 +21,18 @@ const PERSONAL_COLLECTIONS = [
 ];
 
 /**
- * Marks the account deleted if `canDelete` holds for its profile, and returns whether it did.
+ * Marks the account deleted if `canDelete` holds for its profile.
  * From this commit on, the account's tokens write nothing and the erasure cannot be cancelled.
  */
-export function markAccountDeleted(
+export async function markAccountDeleted(
   userId: string,
   canDelete: (profile: DocumentSnapshot) => boolean,
-): Promise<boolean> {
+): Promise<void> {
   const reference = firestore.doc(`users/${userId}`);
-  return firestore.runTransaction(async (transaction) => {
+  await firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(reference);
     if (!profile.exists || profile.get('status') === 'deleted' || !canDelete(profile)) {
-      return false;
+      return;
     }
     transaction.update(reference, {
       status: 'deleted',
@@ -40,7 +40,6 @@ export function markAccountDeleted(
       isMember: false,
       isStaff: false,
     });
-    return true;
   });
 }
 
@@ -105,13 +104,15 @@ export async function eraseAccount(userId: string): Promise<void> {
   }
 }
 
-/** Follows a deletion in Auth. An account that is already marked is the scheduled job's. */
+/** Follows a deletion in Auth. A retry of the event finishes an erasure that failed. */
 export async function eraseAccountOfDeletedSignIn(userId: string): Promise<void> {
   // The event can arrive late, after an import has restored the sign-in under the same id.
   if (await findAuthUser({ uid: userId })) {
     return;
   }
-  if (await markAccountDeleted(userId, () => true)) {
+  await markAccountDeleted(userId, () => true);
+  const profile = await firestore.doc(`users/${userId}`).get();
+  if (profile.get('isErasurePending')) {
     await eraseAccount(userId);
   }
 }
