@@ -1,4 +1,10 @@
-import { onAuthStateChanged, onIdTokenChanged, signOut, type User } from 'firebase/auth';
+import {
+  onAuthStateChanged,
+  onIdTokenChanged,
+  signOut,
+  type IdTokenResult,
+  type User,
+} from 'firebase/auth';
 import type { Unsubscribe } from 'firebase/firestore';
 import {
   userProfileSchema,
@@ -14,23 +20,24 @@ import { getProfileReference } from './users';
 
 type SessionListener = (user: CurrentUser | null) => void;
 
-/**
- * The server needs a role in both the profile and the ID token, so the token is refreshed
- * before a newly granted role is reported.
- */
-async function resolveCurrentUser(authUser: User, profile: UserProfile): Promise<CurrentUser> {
-  const cachedToken = await authUser.getIdTokenResult();
-  const isTokenOutdated =
-    (profile.isMember && !cachedToken.claims.isMember) ||
-    (profile.isStaff && !cachedToken.claims.isStaff) ||
-    (authUser.emailVerified && !cachedToken.claims.email_verified);
-  const { claims } = isTokenOutdated ? await authUser.getIdTokenResult(true) : cachedToken;
+/** A role counts only while both the profile and the ID token have it, as on the server. */
+function createCurrentUser(profile: UserProfile, { claims }: IdTokenResult): CurrentUser {
   return {
     ...profile,
     isMember: profile.isMember && claims.isMember === true,
     isStaff: profile.isStaff && claims.isStaff === true,
     isEmailVerified: claims.email_verified === true,
   };
+}
+
+/** Refreshes a token that lacks a newly granted role or the address's verification. */
+async function fetchCurrentToken(authUser: User, profile: UserProfile): Promise<IdTokenResult> {
+  const cachedToken = await authUser.getIdTokenResult();
+  const isTokenOutdated =
+    (profile.isMember && !cachedToken.claims.isMember) ||
+    (profile.isStaff && !cachedToken.claims.isStaff) ||
+    (authUser.emailVerified && !cachedToken.claims.email_verified);
+  return isTokenOutdated ? authUser.getIdTokenResult(true) : cachedToken;
 }
 
 /** Reads the user who has just signed in. Null means that their registration is incomplete. */
@@ -42,7 +49,11 @@ export async function fetchCurrentUser(client: FirebaseClient): Promise<CurrentU
     await signOut(client.auth);
     throw new AppError('accountDeleted', `user ${authUser.uid} has status deleted`);
   }
-  return profile && sendAuthRequest(client, () => resolveCurrentUser(authUser, profile));
+  if (!profile) {
+    return null;
+  }
+  const token = await sendAuthRequest(client, () => fetchCurrentToken(authUser, profile));
+  return createCurrentUser(profile, token);
 }
 
 function subscribeToUser(
@@ -52,12 +63,21 @@ function subscribeToUser(
 ): Unsubscribe {
   let latestProfile: UserProfile | null = null;
 
-  async function reportUser(): Promise<void> {
-    const profile = latestProfile;
+  async function reportUser(
+    profile: UserProfile,
+    tokenRequest: Promise<IdTokenResult>,
+  ): Promise<void> {
     // If the token cannot be refreshed, the last reported user stands until the next change.
-    const user = profile && (await resolveCurrentUser(authUser, profile).catch(() => null));
-    if (user && profile === latestProfile) {
-      onChange(user);
+    const token = await tokenRequest.catch(() => null);
+    if (token && profile === latestProfile) {
+      onChange(createCurrentUser(profile, token));
+    }
+  }
+
+  // A refresh here would raise this event again, without end if the claims lack the profile's role.
+  function handleTokenChange(): void {
+    if (latestProfile) {
+      void reportUser(latestProfile, authUser.getIdTokenResult());
     }
   }
 
@@ -68,7 +88,7 @@ function subscribeToUser(
     }
     latestProfile = profile;
     if (profile) {
-      void reportUser();
+      void reportUser(profile, fetchCurrentToken(authUser, profile));
     } else {
       onChange(null);
     }
@@ -80,7 +100,7 @@ function subscribeToUser(
     // While the server is unreachable, the session saved on the device stands.
     onError: () => undefined,
   });
-  const unsubscribeFromToken = onIdTokenChanged(client.auth, () => void reportUser());
+  const unsubscribeFromToken = onIdTokenChanged(client.auth, handleTokenChange);
 
   return () => {
     latestProfile = null;
