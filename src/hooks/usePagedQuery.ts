@@ -1,16 +1,16 @@
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import type { Page, PageCursor } from '../services/firebase/reads';
+import type { PageCursor } from '../services/firebase/reads';
 import type { ListQueryState } from './queryState';
 
 /** A list that is read a page at a time and need not be live. */
-export function usePagedQuery<Item>(
+export function usePagedQuery<Item, Cursor = PageCursor>(
   queryKey: QueryKey,
-  fetchPage: (cursor: PageCursor) => Promise<Page<Item>>,
+  fetchPage: (cursor: Cursor | null) => Promise<{ items: Item[]; nextCursor: Cursor | null }>,
 ): ListQueryState<Item> {
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: null as PageCursor,
+    queryFn: ({ pageParam }) => fetchPage(pageParam as Cursor | null),
+    initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
