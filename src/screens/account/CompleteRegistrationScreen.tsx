@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
 import { newProfileSchema } from '../../features/account/registration';
 import { useCreateProfile } from '../../hooks/account/useCreateProfile';
 import { useServices } from '../../hooks/useServices';
+import { DisplayNameField } from './AccountFields';
 import { ConsentFields } from './ConsentFields';
-import { NAME_INPUT_PROPS } from './inputProps';
 
 /** For a sign-in without a profile. Its consent was never stored, so it is asked for again. */
 export function CompleteRegistrationScreen(): ReactElement {
@@ -36,13 +35,7 @@ export function CompleteRegistrationScreen(): ReactElement {
       <Text color="secondaryText">
         {t('account.register.completeIntroduction', { email: authUser?.email })}
       </Text>
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t('account.fields.displayName')}
-        hint={t('account.fields.displayNameHint')}
-        {...NAME_INPUT_PROPS}
-      />
+      <DisplayNameField control={form.control} name="displayName" />
       <FormProvider {...form}>
         <ConsentFields />
       </FormProvider>

@@ -4,13 +4,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
+import { createNextFieldProps, PHONE_INPUT_PROPS } from '../../components/inputProps';
 import { profileDetailsSchema, type ProfileDetails } from '../../features/account/registration';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveProfileDetails } from '../../services/firebase/users';
 import { showToast } from '../../store/toastStore';
-import { createNextFieldProps, NAME_INPUT_PROPS } from './inputProps';
+import { DisplayNameField } from './AccountFields';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
@@ -34,12 +35,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       submitLabel={t('common.save')}
       onSubmit={saveDetails}
     >
-      <FormTextField
+      <DisplayNameField
         control={form.control}
         name="displayName"
-        label={t('account.fields.displayName')}
-        hint={t('account.fields.displayNameHint')}
-        {...NAME_INPUT_PROPS}
         {...createNextFieldProps(() => form.setFocus('phone'))}
       />
       <FormTextField
@@ -47,8 +45,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         name="phone"
         label={t('common.optional', { label: t('account.fields.phone') })}
         hint={t('account.fields.phoneHint')}
-        inputMode="tel"
-        autoComplete="tel"
+        {...PHONE_INPUT_PROPS}
       />
     </FormScreen>
   );

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
+import { createLastFieldProps } from '../../components/inputProps';
 import { Text } from '../../components/Text';
 import { emailSchema } from '../../features/common/schemas';
-import { createLastFieldProps, EMAIL_INPUT_PROPS } from './inputProps';
+import { EmailField } from './AccountFields';
 
 const emailFormSchema = z.object({ email: emailSchema });
 
@@ -43,13 +43,7 @@ export function EmailForm({
       {(submitForm) => (
         <>
           <Text color="secondaryText">{introduction}</Text>
-          <FormTextField
-            control={form.control}
-            name="email"
-            label={t('account.fields.email')}
-            {...EMAIL_INPUT_PROPS}
-            {...createLastFieldProps(submitForm)}
-          />
+          <EmailField control={form.control} name="email" {...createLastFieldProps(submitForm)} />
         </>
       )}
     </FormScreen>

@@ -6,6 +6,7 @@ import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
+import { createLastFieldProps } from '../../components/inputProps';
 import { Text } from '../../components/Text';
 import {
   redeemSignInCodeContract,
@@ -19,7 +20,6 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { signInWithCode } from '../../services/firebase/authentication';
 import { showToast } from '../../store/toastStore';
-import { createLastFieldProps } from './inputProps';
 
 export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>): ReactElement {
   const { email } = route.params;

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
+import { createLastFieldProps, createNextFieldProps } from '../../components/inputProps';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
@@ -16,7 +16,7 @@ import { useFinishSignIn } from '../../hooks/account/useFinishSignIn';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { signInWithPassword } from '../../services/firebase/authentication';
-import { createLastFieldProps, createNextFieldProps, EMAIL_INPUT_PROPS } from './inputProps';
+import { EmailField, PasswordField } from './AccountFields';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -69,21 +69,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       {(submitForm) => (
         <>
           <Text color="secondaryText">{t('account.signIn.introduction')}</Text>
-          <FormTextField
+          <EmailField
             control={form.control}
             name="email"
-            label={t('account.fields.email')}
-            {...EMAIL_INPUT_PROPS}
             {...createNextFieldProps(() => form.setFocus('password'))}
           />
-          <FormTextField
+          <PasswordField
             control={form.control}
             name="password"
-            label={t('account.fields.password')}
-            isPassword
             autoComplete="current-password"
-            autoCapitalize="none"
-            autoCorrect={false}
             {...createLastFieldProps(submitForm)}
           />
         </>

@@ -7,6 +7,12 @@ import { VerifyEmailBanner } from '../../components/account/VerifyEmailBanner';
 import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
+import {
+  createLastFieldProps,
+  createNextFieldProps,
+  NAME_INPUT_PROPS,
+  PHONE_INPUT_PROPS,
+} from '../../components/inputProps';
 import type { CurrentUser } from '../../features/account/userProfile';
 import { assertAvailable, assertVerifiedEmail } from '../../features/orders/orderChecks';
 import { orderDetailsSchema, type OrderDetails } from '../../features/orders/orderForms';
@@ -69,19 +75,15 @@ function OrderForm({ book, settings, connectionBanner, buyer }: OrderFormProps):
             control={control}
             name="fullName"
             label={t('orders.form.fullName')}
-            autoComplete="name"
-            autoCapitalize="words"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('phone')}
+            {...NAME_INPUT_PROPS}
+            {...createNextFieldProps(() => setFocus('phone'))}
           />
           <FormTextField
             control={control}
             name="phone"
             label={t('orders.form.phone')}
             hint={t('orders.form.phoneHint')}
-            autoComplete="tel"
-            inputMode="tel"
+            {...PHONE_INPUT_PROPS}
           />
           <FormTextField
             control={control}
@@ -99,8 +101,7 @@ function OrderForm({ book, settings, connectionBanner, buyer }: OrderFormProps):
             autoComplete="postal-address-region"
             textContentType="addressState"
             autoCapitalize="words"
-            enterKeyHint="done"
-            onSubmitEditing={submitForm}
+            {...createLastFieldProps(submitForm)}
           />
         </>
       )}

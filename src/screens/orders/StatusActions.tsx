@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormTextField } from '../../components/FormFields';
+import { createLastFieldProps } from '../../components/inputProps';
 import type { Order } from '../../features/orders/order';
 import {
   changeOrderStatusContract,
@@ -85,8 +86,7 @@ export function StatusActions({ order }: { order: Order }): ReactElement {
             label={t('orders.staff.trackingCode')}
             autoCapitalize="none"
             autoCorrect={false}
-            enterKeyHint="done"
-            onSubmitEditing={confirmStep}
+            {...createLastFieldProps(confirmStep)}
           />
         )}
       </ConfirmSheet>

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormFields';
+import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../components/inputProps';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -45,13 +46,11 @@ function FoundationForm({ settings }: { settings: FoundationSettings }): ReactEl
       <FormTextField {...getFieldProps('name')} autoCapitalize="words" />
       <FormTextField {...getFieldProps('registrationNumber')} inputMode="numeric" />
       <FormTextField {...getFieldProps('address')} autoComplete="street-address" multiline />
-      <FormTextField {...getFieldProps('phone')} inputMode="tel" />
+      <FormTextField {...getFieldProps('phone')} {...PHONE_INPUT_PROPS} />
       <FormTextField
         {...getFieldProps('email')}
         hint={t('staff.foundation.emailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
       />
       <FormTextField {...getFieldProps('returnCarrier')} autoCapitalize="words" />
       <FormTextField

@@ -13,6 +13,8 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
 } satisfies TextInputProps;
 
+export const PHONE_INPUT_PROPS = { inputMode: 'tel', autoComplete: 'tel' } satisfies TextInputProps;
+
 /** Moves on to the next field without closing the keyboard. */
 export function createNextFieldProps(focusNextField: () => void): TextInputProps {
   return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
