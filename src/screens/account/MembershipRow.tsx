@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { buildMailUrl, buildPhoneUrl } from '../../features/common/contactUrls';
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
@@ -32,10 +33,10 @@ function ContactRows({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Card hasRows>
       {!!phone && (
-        <ListRow icon={Phone} title={phone} onPress={() => openContactLink(`tel:${phone}`)} />
+        <ListRow icon={Phone} title={phone} onPress={() => openContactLink(buildPhoneUrl(phone))} />
       )}
       {!!email && (
-        <ListRow icon={Mail} title={email} onPress={() => openContactLink(`mailto:${email}`)} />
+        <ListRow icon={Mail} title={email} onPress={() => openContactLink(buildMailUrl(email))} />
       )}
       <ListRow
         icon={MessageSquare}

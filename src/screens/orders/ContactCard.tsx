@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { buildMailUrl, buildPhoneUrl } from '../../features/common/contactUrls';
 import { formatPhone } from '../../features/orders/phone';
 import { spacing } from '../../theme/layout';
 
@@ -39,14 +40,14 @@ export function ContactCard({ name, lines, phone, email }: ContactCardProps): Re
           <ListRow
             icon={Phone}
             title={formatPhone(phone)}
-            onPress={() => linkOpening.mutate(`tel:${phone}`)}
+            onPress={() => linkOpening.mutate(buildPhoneUrl(phone))}
           />
         )}
         {!!email && (
           <ListRow
             icon={Mail}
             title={email}
-            onPress={() => linkOpening.mutate(`mailto:${email}`)}
+            onPress={() => linkOpening.mutate(buildMailUrl(email))}
           />
         )}
       </Card>

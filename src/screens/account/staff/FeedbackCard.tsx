@@ -12,6 +12,7 @@ import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import type { Feedback } from '../../../features/account/feedback';
+import { buildMailUrl } from '../../../features/common/contactUrls';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { spacing } from '../../../theme/layout';
@@ -65,7 +66,7 @@ export function FeedbackCard({
           <ActionButton
             icon={Mail}
             label={t('account.inbox.reply')}
-            onPress={() => openLink(`mailto:${encodeURIComponent(sender.email)}`)}
+            onPress={() => openLink(buildMailUrl(sender.email))}
           />
         )}
         <ActionButton
