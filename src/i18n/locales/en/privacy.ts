@@ -23,7 +23,7 @@ export const privacy: typeof tr.privacy = {
         'Identity and contact: your name, your e-mail address, your phone number if you give it, and your delivery address if you place an order.',
         'Location: the city you choose and your time zone. If you let us use your location, your approximate position is used to find the nearest city.',
         'Identifiers: your account number, your device’s notification token and, for security, your IP address.',
-        'Use: your readings and sections, favourite sayings, bookmarks, where you left off in books, orders, notification and language preferences, and what you write to us.',
+        'Use: your readings and sections, the names of people to whom you assign a section, favourite sayings, bookmarks, where you left off in books, orders, notification and language preferences, and what you write to us.',
         'When you are signed in, location, contact details and identifiers are linked to your account. Your foundation membership, and use that may reveal your religious belief, are special-category personal data.',
       ],
     },
@@ -43,22 +43,22 @@ export const privacy: typeof tr.privacy = {
     recipients: {
       heading: 'Who receives it',
       paragraphs: [
-        'In a reading, other users see only your initials, and its organiser sees your full name. Everyone who is signed in sees the title and intention of a reading that you start.',
-        'The foundation’s staff see your name, e-mail address, orders and messages. Your delivery details go to the carrier, and your e-mail address to the e-mail provider. Public authorities receive data where the law requires it.',
+        'In a reading, other users see only your initials, and its organiser sees your full name. Everyone who is signed in sees the title and intention of a reading that you start, and can tell that it was started by a member.',
+        'The foundation’s staff see your name, e-mail address, membership, orders and messages. Your delivery details go to the carrier, and your e-mail address to the e-mail provider. The host of the covers, books and recordings sees your IP address. Public authorities receive data where the law requires it.',
         'The app uses Google’s Firebase service, so your data is processed and stored on servers outside Türkiye (art. 9).',
       ],
     },
     retention: {
       heading: 'How long we keep it',
       paragraphs: [
-        'Your data is kept while your account exists. After it is deleted, order records are kept for the statutory period without your name or contact details. All that remains of the account is its number and the record of its deletion.',
+        'Your data is kept while your account exists. After it is deleted, order records are kept for the statutory period without your name or contact details. All that remains of the account is its number and the record of its deletion. Copies in backups go when those backups expire.',
       ],
     },
     deletion: {
       heading: 'Deleting your account',
       paragraphs: [
         'In the app, open Profile and choose “Delete my account”. If you cannot use the app, write to the foundation from your account’s e-mail address. This is also how you withdraw your explicit consent.',
-        '{{days}} days after a request in the app, your account, your personal data and what you wrote are deleted, and we tell you by e-mail. Until then you can cancel. An undelivered order keeps its address until the order ends.',
+        '{{days}} days after a request in the app, your account, your personal data and what you wrote are deleted, and we tell you by e-mail. Until then you can cancel. An undelivered order keeps its recipient’s name, phone and address until the order ends.',
       ],
     },
     rights: {

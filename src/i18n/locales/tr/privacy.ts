@@ -21,7 +21,7 @@ export const privacy = {
         'Kimlik ve iletişim: adınız, e-posta adresiniz, verirseniz telefonunuz, sipariş verirseniz teslimat adresiniz.',
         'Konum: seçtiğiniz şehir ve saat diliminiz. Konumunuzu kullanmamıza izin verirseniz yaklaşık konumunuz en yakın şehri bulmak için kullanılır.',
         'Tanımlayıcılar: hesap numaranız, cihazınızın bildirim anahtarı ve güvenlik amacıyla IP adresiniz.',
-        'Kullanım: hatimleriniz ve cüzleriniz, favori sözleriniz, yer imleriniz, kitaplarda kaldığınız yer, siparişleriniz, bildirim ve dil tercihleriniz, bize yazdıklarınız.',
+        'Kullanım: hatimleriniz ve cüzleriniz, adına cüz ayırdığınız kişilerin adları, favori sözleriniz, yer imleriniz, kitaplarda kaldığınız yer, siparişleriniz, bildirim ve dil tercihleriniz, bize yazdıklarınız.',
         'Giriş yaptığınızda konum, iletişim bilgileri ve tanımlayıcılar hesabınızla ilişkilendirilir. Vakıf üyeliğiniz ve dinî inancınızı gösterebilecek kullanım bilgileri özel nitelikli kişisel veridir.',
       ],
     },
@@ -41,22 +41,22 @@ export const privacy = {
     recipients: {
       heading: 'Kimlerle paylaşılır?',
       paragraphs: [
-        'Hatimlerde diğer kullanıcılar yalnızca baş harflerinizi, hatmi düzenleyen ise tam adınızı görür. Başlattığınız hatmin başlığını ve niyetini giriş yapan herkes görür.',
-        'Vakıf görevlileri adınızı, e-posta adresinizi, siparişlerinizi ve mesajlarınızı görür. Teslimat bilgileriniz kargo şirketine, e-posta adresiniz e-posta hizmet sağlayıcısına iletilir. Kanun gerektirdiğinde yetkili kurumlara bilgi verilir.',
+        'Hatimlerde diğer kullanıcılar yalnızca baş harflerinizi, hatmi düzenleyen ise tam adınızı görür. Başlattığınız hatmin başlığını ve niyetini giriş yapan herkes görür; hatmi bir vakıf üyesinin başlattığı da anlaşılır.',
+        'Vakıf görevlileri adınızı, e-posta adresinizi, üyelik durumunuzu, siparişlerinizi ve mesajlarınızı görür. Teslimat bilgileriniz kargo şirketine, e-posta adresiniz e-posta hizmet sağlayıcısına iletilir. Kapakları, kitapları ve ses kayıtlarını barındıran sunucu IP adresinizi görür. Kanun gerektirdiğinde yetkili kurumlara bilgi verilir.',
         'Uygulama Google’ın Firebase hizmetini kullanır. Bu nedenle verileriniz yurt dışındaki sunucularda işlenir ve saklanır (m. 9).',
       ],
     },
     retention: {
       heading: 'Saklama süresi',
       paragraphs: [
-        'Verileriniz hesabınız açık kaldığı sürece saklanır. Hesabınız silindikten sonra sipariş kayıtları, adınız ve iletişim bilgileriniz olmadan yasal süre boyunca tutulur. Hesabınızdan geriye yalnızca hesap numarası ile silindiğine dair kayıt kalır.',
+        'Verileriniz hesabınız açık kaldığı sürece saklanır. Hesabınız silindikten sonra sipariş kayıtları, adınız ve iletişim bilgileriniz olmadan yasal süre boyunca tutulur. Hesabınızdan geriye yalnızca hesap numarası ile silindiğine dair kayıt kalır. Yedeklerdeki kopyalar, yedeklerin süresi dolunca silinir.',
       ],
     },
     deletion: {
       heading: 'Hesabınızı silme',
       paragraphs: [
         'Uygulamada Profil sekmesinden “Hesabımı sil”i seçin. Uygulamayı kullanamıyorsanız hesabınızın e-posta adresinden vakfa yazın. Açık rızanızı da bu yolla geri alabilirsiniz.',
-        'Uygulamadan yaptığınız talepten {{days}} gün sonra hesabınız, kişisel verileriniz ve yazdıklarınız silinir; size e-postayla bildirilir. O güne kadar vazgeçebilirsiniz. Teslim edilmemiş bir siparişin adresi, sipariş sonuçlanana kadar kalır.',
+        'Uygulamadan yaptığınız talepten {{days}} gün sonra hesabınız, kişisel verileriniz ve yazdıklarınız silinir; size e-postayla bildirilir. O güne kadar vazgeçebilirsiniz. Teslim edilmemiş bir siparişteki ad, telefon ve adres, sipariş sonuçlanana kadar kalır.',
       ],
     },
     rights: {
