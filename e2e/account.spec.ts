@@ -5,14 +5,9 @@ import { sampleSeller } from '../dev/testing/orderSamples';
 import { testLogins } from '../dev/testLogins';
 import { deleteDueAccounts } from '../functions/src/account/deleteDueAccounts';
 import { DAY_MS } from '../src/features/common/dates';
-import {
-  getButton,
-  getField,
-  openStaffScreen,
-  openUserRoles,
-  submitCredentials,
-} from './support/account';
+import { openStaffScreen, openUserRoles, submitCredentials } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 
 const { user, member, staff } = testLogins;
 const FEEDBACK_TEXT = 'Yazılar <b>biraz</b> daha büyük olabilir mi?';

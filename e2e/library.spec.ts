@@ -4,6 +4,7 @@ import { KEY_PREFIXES } from '../dev/media/mediaSettings';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 import { downloadBook, getBookButton, publishTestBook } from './support/library';
+import { getButton } from './support/locators';
 import { ReaderDriver } from './support/readerDriver';
 
 const TITLE = 'Kalem';
@@ -12,10 +13,6 @@ const secondEdition = { ...firstEdition, version: 2, chapters: ['<p>İkinci bask
 
 function updateBook(fields: Record<string, unknown>) {
   return adminFirestore.doc('books/pen').update(fields);
-}
-
-function tapButton({ page }: Device, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function expectBookToRead(device: Device, text: string) {
@@ -58,7 +55,7 @@ test('a missing file is reported, and a retry downloads it once it exists', asyn
 
   await publishTestBook({ ...firstEdition, title: 'Kalem ve kâğıt' });
   await expect(device.page.getByText('Kalem ve kâğıt').first()).toBeVisible();
-  await tapButton(device, t('common.retry'));
+  await getButton(device.page, t('common.retry')).click();
 
   await expect(getBookButton(device, 'read', 'Kalem ve kâğıt')).toBeVisible();
 });
@@ -69,7 +66,7 @@ test('a new version is offered and replaces the old one', async ({ openDevice, t
   await downloadBook(device, TITLE);
 
   await publishTestBook(secondEdition);
-  await tapButton(device, t('library.update'));
+  await getButton(device.page, t('library.update')).click();
 
   await expect(device.page.getByText(t('library.updateTitle'))).toBeHidden();
   await expectBookToRead(device, 'İkinci baskı');
@@ -81,7 +78,7 @@ test('a version 2 cut off at 50% leaves version 1 readable', async ({ openDevice
   await downloadBook(device, TITLE);
 
   await publishTestBook({ ...secondEdition, keyPrefix: KEY_PREFIXES.truncated });
-  await tapButton(device, t('library.update'));
+  await getButton(device.page, t('library.update')).click();
 
   await expect(device.page.getByRole('alert')).toContainText(t('errors.downloadInterrupted'));
   await expectBookToRead(device, 'Birinci baskı');
@@ -117,8 +114,8 @@ test('a download is deleted after a confirmation', async ({ openDevice, t }) => 
   await downloadBook(device, TITLE);
   await device.open('/books/pen');
 
-  await tapButton(device, t('library.deleteDownload'));
-  await tapButton(device, t('library.delete'));
+  await getButton(device.page, t('library.deleteDownload')).click();
+  await getButton(device.page, t('library.delete')).click();
 
   await expect(device.page.getByText(t('library.deleted'))).toBeVisible();
   await device.open('/library');

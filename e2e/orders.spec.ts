@@ -9,7 +9,6 @@ import {
   fillOrderForm,
   getOrderButton,
   getOrderField,
-  getVisibleText,
   openOrderForm,
   openOrderReview,
   openStaffOrders,
@@ -17,8 +16,8 @@ import {
   submitOrderForm,
 } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { clickButton, getVisibleText } from './support/locators';
 import { listDisplayedNotifications } from './support/notifications';
-import { clickButton } from './support/staffArea';
 
 const buyer = testLogins.user;
 

@@ -5,14 +5,9 @@ import { createAccount } from '../dev/seed/accounts';
 import { waitForEmailActionCode, waitForSignInCode } from '../dev/testing/accountFixtures';
 import { buildTestLogin } from '../dev/testing/testUsers';
 import { testLogins } from '../dev/testLogins';
-import {
-  getButton,
-  getField,
-  openSignInOption,
-  submitCredentials,
-  tickConsentBoxes,
-} from './support/account';
+import { openSignInOption, submitCredentials, tickConsentBoxes } from './support/account';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 
 const { user } = testLogins;
 const newcomer = { displayName: 'Fatma Şahin', email: 'fatma@example.com', password: 'uzun şifre' };

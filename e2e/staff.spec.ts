@@ -3,7 +3,8 @@ import { buildSaying, buildSayings } from '../dev/testing/buildSaying';
 import { storeSayings } from '../dev/testing/storeSayings';
 import { testLogins } from '../dev/testLogins';
 import { expect, test } from './support/fixtures';
-import { clickButton, openStaffArea } from './support/staffArea';
+import { clickButton } from './support/locators';
+import { openStaffArea } from './support/staffArea';
 
 async function openNewSayingForm(openDevice) {
   const device = await openStaffArea(openDevice);

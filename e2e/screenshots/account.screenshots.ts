@@ -5,13 +5,12 @@ import { saveSeller } from '../../dev/testing/orderFixtures';
 import { buildTestLogin } from '../../dev/testing/testUsers';
 import { testLogins } from '../../dev/testLogins';
 import {
-  getButton,
-  getField,
   openSignInOption,
   openStaffScreen,
   openUserRoles,
   submitCredentials,
 } from '../support/account';
+import { getButton, getField } from '../support/locators';
 import { expect, test } from '../support/screenshotFixtures';
 
 const { user, secondUser, staff } = testLogins;

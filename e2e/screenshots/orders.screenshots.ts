@@ -8,14 +8,13 @@ import {
   acceptAndOrder,
   fillOrderForm,
   getOrderButton,
-  getVisibleText,
   openOrderForm,
   openStaffOrders,
   openStore,
   submitOrderForm,
 } from '../support/checkout';
+import { clickButton, getVisibleText } from '../support/locators';
 import { test } from '../support/screenshotFixtures';
-import { clickButton } from '../support/staffArea';
 
 const FULL_HEIGHT = { isFullHeight: true };
 

@@ -4,8 +4,9 @@ import { seedLibrary } from '../../dev/seed/library';
 import { seedOrders } from '../../dev/seed/orders';
 import { seedSayings } from '../../dev/seed/sayings';
 import { runSeeds } from '../../dev/seed/seedContext';
+import { clickButton } from '../support/locators';
 import { test } from '../support/screenshotFixtures';
-import { clickButton, openStaffArea } from '../support/staffArea';
+import { openStaffArea } from '../support/staffArea';
 
 const CONTENT = [
   { name: 'sayings', collectionName: 'sayings', seed: seedSayings, rowText: '·' },

@@ -1,14 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
 import type { Device } from './device';
-
-export function getButton(page: Page | Locator, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Ignores the fields of the screens below the current one. */
-export function getField(page: Page, label: string): Locator {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
+import { getButton, getField } from './locators';
 
 export async function submitCredentials(
   { page, t }: Device,

@@ -3,12 +3,8 @@ import { sampleBook, sampleDetails } from '../../dev/testing/orderSamples';
 import { testLogins, type TestLogin } from '../../dev/testLogins';
 import type { Device } from './device';
 import type { OpenDevice } from './fixtures';
-import { clickButton, openStaffArea } from './staffArea';
-
-/** Earlier screens of the stack stay in the page, hidden. */
-export function getVisibleText({ page }: Device, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true }).first();
-}
+import { clickButton, getButton } from './locators';
+import { openStaffArea } from './staffArea';
 
 export async function openStore({ page, t }: Device): Promise<void> {
   await page.getByText(t('library.segments.store'), { exact: true }).click();
@@ -21,9 +17,7 @@ export async function openOrderForm(
   const device = await openDevice({ user, path: '/library' });
   await openStore(device);
   await clickButton(device.page, sampleBook.title);
-  await device.page
-    .getByRole('button', { name: device.t('orders.store.order'), exact: true })
-    .click();
+  await getButton(device.page, device.t('orders.store.order')).click();
   return device;
 }
 

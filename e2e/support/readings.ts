@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import type { SectionState } from '../../src/features/readings/section';
 import type { Device } from './device';
+import { getButton } from './locators';
 
 /** A section's cell in the grid; with `state`, only while the section is in that state. */
 export function getCell({ page, t }: Device, sectionNumber: number, state?: SectionState): Locator {
@@ -14,7 +15,7 @@ export function getSheet({ page }: Device): Locator {
 }
 
 export function getSheetButton(device: Device, name: string): Locator {
-  return getSheet(device).getByRole('button', { name, exact: true });
+  return getButton(getSheet(device), name);
 }
 
 /** Opens a section's sheet and presses its buttons in order. */
