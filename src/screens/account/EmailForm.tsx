@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormScreen } from '../../components/FormScreen';
 import { createLastFieldProps } from '../../components/inputProps';
@@ -27,7 +26,6 @@ export function EmailForm({
   initialEmail,
   onSubmit,
 }: EmailFormProps): ReactElement {
-  const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
