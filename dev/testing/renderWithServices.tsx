@@ -44,6 +44,7 @@ function createWrapper(overrides?: Partial<Services>): ComponentType<PropsWithCh
           <NavigationContainer>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Test">{() => children}</Stack.Screen>
+              <Stack.Screen name="Other">{() => null}</Stack.Screen>
             </Stack.Navigator>
           </NavigationContainer>
         </I18nextProvider>

@@ -20,7 +20,6 @@ export interface OpenedBook extends StoredBook {
   /** What the device knew when the book was opened. */
   startProgress: ReadingProgress | undefined;
   startLocation: BookLocation;
-  startChapter: PageChapter;
 }
 
 /** Reads the book's text only for a position that was saved in another version of it. */
@@ -43,12 +42,7 @@ export async function openBook(
   const startLocation = startProgress
     ? await findLocation(fileStore, { download, manifest }, startProgress)
     : START_LOCATION;
-  const startChapter = await readPageChapter(
-    fileStore,
-    { download, manifest },
-    startLocation.chapterIndex,
-  );
-  return { download, manifest, startProgress, startLocation, startChapter };
+  return { download, manifest, startProgress, startLocation };
 }
 
 /** The index after the last chapter's gives an empty chapter, for the end-of-book page. */

@@ -5,7 +5,7 @@ import { useFreeBook } from '../../hooks/library/useFreeBooks';
 import { useCurrentBookId, useReadingProgress } from '../../hooks/reader/useReadingProgress';
 import { Card } from '../Card';
 import { BookCover } from '../library/BookCover';
-import { ProgressBar } from '../ProgressBar';
+import { BookProgress } from '../library/BookProgress';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -36,10 +36,7 @@ function BookProgressCard({ bookId }: { bookId: string }): ReactElement | null {
           <Text variant="heading" numberOfLines={2}>
             {book.title}
           </Text>
-          <ProgressBar fraction={fraction} />
-          <Text variant="caption" color="secondaryText">
-            {t('reader.percentRead', { percent: Math.round(fraction * 100) })}
-          </Text>
+          <BookProgress kind="reading" fraction={fraction} />
         </Column>
       </Row>
     </Card>

@@ -36,7 +36,7 @@ export const pageCommandSchema = z.discriminatedUnion('type', [
     appearance: pageAppearanceSchema,
     location: locationSchema,
   }),
-  // The answer to `chapterRequested`. The first chapter is also sent unasked, before `open`.
+  // The answer to `chapterRequested`. The first chapter can also come unasked, before `open`.
   z.object({ type: z.literal('provideChapter'), chapter: pageChapterSchema }),
   z.object({ type: z.literal('setAppearance'), appearance: pageAppearanceSchema }),
   z.object({

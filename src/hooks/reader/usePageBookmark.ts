@@ -1,13 +1,14 @@
-import type { VisiblePage } from '../../features/reader/pageMessages';
+import { useStore } from 'zustand';
 import { createPosition } from '../../features/reader/position';
 import { isEndPage, isOnPage } from '../../features/reader/visiblePage';
 import type { StoredBook } from '../../services/openBook';
 import { useCreateBookmark, useDeleteBookmark, type LocatedBookmark } from './useBookmarks';
+import type { PageStore } from './useVisibleLocation';
 
 interface PageBookmarkOptions {
   book: StoredBook;
   userId: string | null;
-  page: VisiblePage | null;
+  pageStore: PageStore;
   bookmarks: LocatedBookmark[] | undefined;
 }
 
@@ -23,15 +24,20 @@ export interface PageBookmark {
 export function usePageBookmark({
   book: { download, manifest },
   userId,
-  page,
+  pageStore,
   bookmarks = [],
 }: PageBookmarkOptions): PageBookmark {
   const creation = useCreateBookmark(userId, bookmarks.length);
   const deletion = useDeleteBookmark(userId);
   const mutations = [creation, deletion];
-  const bookmark = bookmarks.find(({ location }) => page && isOnPage(page, location))?.bookmark;
+  const bookmark = useStore(
+    pageStore,
+    (page) => bookmarks.find(({ location }) => page && isOnPage(page, location))?.bookmark,
+  );
+  const isTextPage = useStore(pageStore, (page) => page !== null && !isEndPage(manifest, page));
 
   function toggleBookmark(): void {
+    const page = pageStore.getState();
     if (bookmark) {
       deletion.mutate(bookmark);
     } else if (page) {
@@ -42,8 +48,7 @@ export function usePageBookmark({
 
   return {
     isBookmarked: bookmark !== undefined,
-    canToggle:
-      page !== null && !isEndPage(manifest, page) && !mutations.some(({ isPending }) => isPending),
+    canToggle: isTextPage && !mutations.some(({ isPending }) => isPending),
     toggleBookmark,
     error: creation.error ?? deletion.error,
     clearError: () => mutations.forEach((mutation) => mutation.isError && mutation.reset()),

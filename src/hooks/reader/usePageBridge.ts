@@ -9,6 +9,7 @@ import {
   type Note,
   type PageAppearance,
   type PageCause,
+  type PageChapter,
   type PageCommand,
   type VisiblePage,
 } from '../../features/reader/pageMessages';
@@ -55,6 +56,15 @@ export function usePageBridge(book: OpenedBook, listeners: PageListeners): PageB
   const sendCommand = useRef<(command: PageCommand) => void>(undefined);
   // Where the page opens, also when its process has ended and it loads again.
   const currentLocation = useRef(book.startLocation);
+  const startChapter = useRef<PageChapter>(undefined);
+
+  // Read while the WebView starts. If that is late or fails, the page asks for the chapter.
+  useEffect(() => {
+    readPageChapter(fileStore, book, book.startLocation.chapterIndex).then(
+      (chapter) => (startChapter.current = chapter),
+      () => undefined,
+    );
+  }, [fileStore, book]);
 
   useEffect(() => {
     sendCommand.current?.({ type: 'setAppearance', appearance });
@@ -63,7 +73,9 @@ export function usePageBridge(book: OpenedBook, listeners: PageListeners): PageB
   function openPage(postMessage: (message: string) => void): void {
     sendCommand.current = (command) => postMessage(JSON.stringify(command));
     const labels = { previousPage: t('reader.previousPage'), nextPage: t('reader.nextPage') };
-    sendCommand.current({ type: 'provideChapter', chapter: book.startChapter });
+    if (startChapter.current) {
+      sendCommand.current({ type: 'provideChapter', chapter: startChapter.current });
+    }
     sendCommand.current({
       type: 'open',
       // The end-of-book page counts as a chapter.

@@ -1,4 +1,5 @@
 import { useReducer, useState } from 'react';
+import { createStore } from 'zustand';
 import type { BookLocation } from '../../features/reader/bookFile';
 import { EMPTY_JUMP_HISTORY, updateJumpHistory } from '../../features/reader/jumpHistory';
 import type { Note, VisiblePage } from '../../features/reader/pageMessages';
@@ -8,6 +9,7 @@ import type { ReaderWebViewProps } from '../../services/readerWebView';
 import { useServices } from '../useServices';
 import { useBookProgress, type PositionOffer } from './useBookProgress';
 import { usePageBridge } from './usePageBridge';
+import type { PageStore } from './useVisibleLocation';
 
 interface ReaderListeners {
   onPageTurn: () => void;
@@ -18,8 +20,7 @@ interface ReaderListeners {
 
 export interface ReaderNavigation {
   webViewProps: Pick<ReaderWebViewProps, 'onLoad' | 'onMessage'>;
-  /** Null until the first page is on screen. */
-  page: VisiblePage | null;
+  pageStore: PageStore;
   jumpTo: (location: BookLocation, highlightLength?: number) => void;
   slideTo: (fraction: number) => void;
   /** Where `returnFromJump` leads. */
@@ -37,9 +38,9 @@ export function useReaderNavigation(
   { onPageTurn, ...listeners }: ReaderListeners,
 ): ReaderNavigation {
   const { fileStore } = useServices();
-  const [page, setPage] = useState<VisiblePage | null>(null);
+  const [pageStore] = useState(() => createStore<VisiblePage | null>(() => null));
   const [history, updateHistory] = useReducer(updateJumpHistory, EMPTY_JUMP_HISTORY);
-  const origin = page?.anchor ?? book.startLocation;
+  const getOrigin = (): BookLocation => pageStore.getState()?.anchor ?? book.startLocation;
   const jumpOrigin = history.origins.at(-1);
 
   const { saveProgress, offer, clearOffer } = useBookProgress(book, userId, (position) => {
@@ -53,28 +54,30 @@ export function useReaderNavigation(
     ...listeners,
     onLinkPress: jumpTo,
     onPageShown: (shownPage, cause) => {
-      setPage(shownPage);
+      pageStore.setState(shownPage, true);
       if (cause === 'turn' || cause === 'jump') {
         saveProgress(shownPage);
       }
       if (cause === 'turn') {
-        updateHistory({ type: 'turn' });
         onPageTurn();
+      }
+      if (cause === 'turn' && jumpOrigin) {
+        updateHistory({ type: 'turn' });
       }
     },
   });
 
   function jumpTo(location: BookLocation, highlightLength?: number): void {
-    updateHistory({ type: 'jump', origin });
+    updateHistory({ type: 'jump', origin: getOrigin() });
     goTo(location, 'jump', highlightLength);
   }
 
   return {
     webViewProps,
-    page,
+    pageStore,
     jumpTo,
     slideTo: (fraction) => {
-      updateHistory({ type: 'slide', origin });
+      updateHistory({ type: 'slide', origin: getOrigin() });
       goTo(getLocationAtFraction(book.manifest.chapterLengths, fraction), 'jump');
     },
     jumpOrigin,
@@ -92,6 +95,7 @@ export function useReaderNavigation(
       }
     },
     declineOffer: () => {
+      const page = pageStore.getState();
       clearOffer();
       // Otherwise the declined position would still be the newest when the book is next opened.
       if (page && offer?.source === 'otherDevice') {

@@ -1,29 +1,45 @@
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { getPercent } from '../../features/reader/position';
-import { findProgress } from '../../features/reader/readingProgress';
+import { findProgress, type ReadingProgress } from '../../features/reader/readingProgress';
 import { readProgress } from '../../services/progressStorage';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useServices } from '../useServices';
 
-/**
- * The fraction of the book that has been read, or null if it was never started. It moves in whole
- * percents, so the screens under the reader do not render at each page turn.
- */
-export function useReadingProgress(bookId: string): number | null {
+/** A screen under the reader skips the page turns, and catches up when it regains the focus. */
+function useProgressSelection<Value extends string | number | null>(
+  select: (records: ReadingProgress[]) => Value,
+): Value {
   const { storage } = useServices();
+  const navigation = useNavigation();
   const userId = useCurrentUser()?.id ?? null;
-  return useSyncExternalStore(storage.subscribe, () => {
-    const progress = findProgress(readProgress(storage, userId), bookId);
+
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      const unsubscribeFromStorage = storage.subscribe(() => navigation.isFocused() && onChange());
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromStorage();
+      };
+    },
+    [navigation, storage],
+  );
+
+  return useSyncExternalStore(subscribe, () => select(readProgress(storage, userId)));
+}
+
+/** The fraction of the book that has been read, in whole percents; null if it was never started. */
+export function useReadingProgress(bookId: string): number | null {
+  return useProgressSelection((records) => {
+    const progress = findProgress(records, bookId);
     return progress ? getPercent(progress.fraction) / 100 : null;
   });
 }
 
 /** The unfinished book that was read last, on any device. */
-export function useCurrentBookId(): string | undefined {
-  const { storage } = useServices();
-  const userId = useCurrentUser()?.id ?? null;
-  return useSyncExternalStore(
-    storage.subscribe,
-    () => readProgress(storage, userId).find((progress) => progress.fraction < 1)?.bookId,
+export function useCurrentBookId(): string | null {
+  return useProgressSelection(
+    (records) => records.find((progress) => progress.fraction < 1)?.bookId ?? null,
   );
 }

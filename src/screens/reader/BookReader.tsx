@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { READER_PAGE_HTML } from '../../assets/generated/readerPage';
 import { ErrorBanner } from '../../components/Banner';
 import type { BookLocation } from '../../features/reader/bookFile';
@@ -46,10 +47,12 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
     onNotePress: setNote,
     onError,
   });
-  const { page, offer, jumpOrigin } = navigation;
+  const { pageStore, offer, jumpOrigin } = navigation;
   const bookmarks = useBookmarks(book, userId);
-  const pageBookmark = usePageBookmark({ book, userId, page, bookmarks: bookmarks.data });
+  const pageBookmark = usePageBookmark({ book, userId, pageStore, bookmarks: bookmarks.data });
   const { manifest } = book;
+  const isPageShown = useStore(pageStore, (page) => page !== null);
+  const isAtEnd = useStore(pageStore, (page) => page !== null && isEndPage(manifest, page));
 
   function hideControls(): void {
     setHasControls(false);
@@ -77,20 +80,19 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
       />
       <View style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}>
         <ReaderWebView html={READER_PAGE_HTML} {...navigation.webViewProps} />
-        {page && isEndPage(manifest, page) && (
-          <EndPage book={book.download.book} onRestart={() => jumpTo(START_LOCATION)} />
-        )}
+        {isAtEnd && <EndPage book={book.download.book} onRestart={() => jumpTo(START_LOCATION)} />}
       </View>
       <PageFooter
         manifest={manifest}
-        page={hasControls ? null : page}
+        pageStore={pageStore}
+        isEmpty={hasControls}
         returnButton={returnButton}
       />
 
       <View style={styles.controls}>
         <View style={[styles.notices, !hasControls && { marginBottom: insets.bottom }]}>
           <ErrorBanner error={pageBookmark.error} />
-          {offer && page && (
+          {offer && isPageShown && (
             <OfferBanner
               manifest={manifest}
               offer={offer}
@@ -99,10 +101,10 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
             />
           )}
         </View>
-        {hasControls && page && (
+        {hasControls && isPageShown && (
           <ControlPanel
             manifest={manifest}
-            location={page.anchor}
+            pageStore={pageStore}
             returnButton={returnButton}
             onSlide={navigation.slideTo}
             onOpenContents={() => setOverlay('contents')}
@@ -114,23 +116,28 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
         )}
       </View>
 
-      <ContentsPanel
-        isOpen={overlay === 'contents'}
-        manifest={manifest}
-        location={page?.anchor ?? book.startLocation}
-        bookmarks={bookmarks}
-        userId={userId}
-        onSelect={jumpTo}
-        onClose={closeOverlay}
-      />
-      <SearchPanel
-        isOpen={overlay === 'search'}
-        book={book}
-        onSelect={jumpTo}
-        onClose={closeOverlay}
-      />
-      <AppearanceSheet isOpen={overlay === 'appearance'} onClose={closeOverlay} />
-      <NoteSheet note={note} onClose={() => setNote(null)} />
+      {/* Mounted after the first page, which need not wait for them. */}
+      {isPageShown && (
+        <>
+          <ContentsPanel
+            isOpen={overlay === 'contents'}
+            manifest={manifest}
+            pageStore={pageStore}
+            bookmarks={bookmarks}
+            userId={userId}
+            onSelect={jumpTo}
+            onClose={closeOverlay}
+          />
+          <SearchPanel
+            isOpen={overlay === 'search'}
+            book={book}
+            onSelect={jumpTo}
+            onClose={closeOverlay}
+          />
+          <AppearanceSheet isOpen={overlay === 'appearance'} onClose={closeOverlay} />
+          <NoteSheet note={note} onClose={() => setNote(null)} />
+        </>
+      )}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { BookLocation, BookManifest, ContentsEntry } from '../../features/reader/bookFile';
 import { findContentsEntry } from '../../features/reader/position';
+import { useVisibleLocation, type PageStore } from '../../hooks/reader/useVisibleLocation';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/layout';
 import { BookText } from './BookText';
@@ -22,13 +23,14 @@ const LEADING_ENTRY_COUNT = 3;
 
 interface ContentsListProps {
   manifest: BookManifest;
-  location: BookLocation;
+  pageStore: PageStore;
   onSelect: (location: BookLocation) => void;
 }
 
-export function ContentsList({ manifest, location, onSelect }: ContentsListProps): ReactElement {
+export function ContentsList({ manifest, pageStore, onSelect }: ContentsListProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const location = useVisibleLocation(pageStore);
   const { contents } = manifest;
   const currentEntry = findContentsEntry(contents, location);
   const currentIndex = contents.findIndex((entry) => entry === currentEntry);

@@ -4,6 +4,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import type { BookLocation, BookManifest } from '../../features/reader/bookFile';
 import type { QueryState } from '../../hooks/queryState';
 import type { LocatedBookmark } from '../../hooks/reader/useBookmarks';
+import type { PageStore } from '../../hooks/reader/useVisibleLocation';
 import { BookmarkList } from './BookmarkList';
 import { ContentsList } from './ContentsList';
 import { ReaderPanel } from './ReaderPanel';
@@ -13,7 +14,7 @@ const SEGMENTS = ['contents', 'bookmarks'] as const;
 interface ContentsPanelProps {
   isOpen: boolean;
   manifest: BookManifest;
-  location: BookLocation;
+  pageStore: PageStore;
   bookmarks: QueryState<LocatedBookmark[]>;
   userId: string | null;
   onSelect: (location: BookLocation) => void;
@@ -23,7 +24,7 @@ interface ContentsPanelProps {
 export function ContentsPanel({
   isOpen,
   manifest,
-  location,
+  pageStore,
   bookmarks,
   userId,
   onSelect,
@@ -40,7 +41,7 @@ export function ContentsPanel({
       header={<SegmentedControl segments={segments} value={segment} onChange={setSegment} />}
     >
       {segment === 'contents' ? (
-        <ContentsList manifest={manifest} location={location} onSelect={onSelect} />
+        <ContentsList manifest={manifest} pageStore={pageStore} onSelect={onSelect} />
       ) : (
         <BookmarkList
           manifest={manifest}

@@ -9,13 +9,14 @@ import { Slider } from '../../components/Slider';
 import { Row } from '../../components/Stack';
 import type { BookLocation, BookManifest } from '../../features/reader/bookFile';
 import { getFraction, getLocationAtFraction } from '../../features/reader/position';
+import { useVisibleLocation, type PageStore } from '../../hooks/reader/useVisibleLocation';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/layout';
 import { LocationLabel } from './LocationLabel';
 
 interface ControlPanelProps {
   manifest: BookManifest;
-  location: BookLocation;
+  pageStore: PageStore;
   returnButton: ReactNode;
   onSlide: (fraction: number) => void;
   onOpenContents: () => void;
@@ -24,7 +25,7 @@ interface ControlPanelProps {
 
 export function ControlPanel({
   manifest,
-  location,
+  pageStore,
   returnButton,
   onSlide,
   onOpenContents,
@@ -33,6 +34,7 @@ export function ControlPanel({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const location = useVisibleLocation(pageStore);
   const { chapterLengths, direction } = manifest;
   // While the slider is dragged, the label shows where releasing it would lead.
   const [draggedLocation, setDraggedLocation] = useState<BookLocation | null>(null);

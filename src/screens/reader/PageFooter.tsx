@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { BookManifest } from '../../features/reader/bookFile';
 import type { VisiblePage } from '../../features/reader/pageMessages';
 import { countPagesLeft, isEndPage } from '../../features/reader/visiblePage';
+import type { PageStore } from '../../hooks/reader/useVisibleLocation';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { PercentLabel } from './LocationLabel';
 
@@ -14,14 +16,21 @@ const PAGE_MARGIN = 26;
 
 interface PageFooterProps {
   manifest: BookManifest;
-  /** Null leaves the footer empty, at the same height. */
-  page: VisiblePage | null;
+  pageStore: PageStore;
+  /** The footer keeps its height while it is empty. */
+  isEmpty: boolean;
   /** Replaces the count of pages. */
   returnButton: ReactNode;
 }
 
-export function PageFooter({ manifest, page, returnButton }: PageFooterProps): ReactElement {
+export function PageFooter({
+  manifest,
+  pageStore,
+  isEmpty,
+  returnButton,
+}: PageFooterProps): ReactElement {
   const { t } = useTranslation();
+  const page = useStore(pageStore);
 
   function describePagesLeft(visiblePage: VisiblePage): string {
     if (isEndPage(manifest, visiblePage)) {
@@ -33,7 +42,7 @@ export function PageFooter({ manifest, page, returnButton }: PageFooterProps): R
 
   return (
     <Row gap="md" justify="space-between" style={styles.footer}>
-      {page && (
+      {page && !isEmpty && (
         <>
           {returnButton ?? (
             <Text

@@ -85,7 +85,7 @@ interface BookLoaderProps extends DownloadedBookProps {
   onError: (error: Error) => void;
 }
 
-/** Opening reads two small files, so the blank page serves as the loading state. */
+/** Opening reads one small file, so the blank page serves as the loading state. */
 function BookLoader({ download, userId, onError }: BookLoaderProps): ReactElement | undefined {
   const { data: book, error } = useOpenedBook(download, userId);
   useEffect(() => {

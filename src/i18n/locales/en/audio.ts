@@ -16,9 +16,6 @@ export const audio: typeof tr.audio = {
   skipForward: 'Forward {{seconds}} seconds',
   statuses: {
     loading: 'Loading…',
-    playing: 'Playing',
-    paused: 'Paused',
-    ended: 'Finished',
     failed: 'Could not play',
   },
 };

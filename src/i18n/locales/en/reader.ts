@@ -13,7 +13,6 @@ export const reader: typeof tr.reader = {
   numberedNote: 'Note {{number}}',
   continueReading: 'Continue where you left off',
   notDownloaded: 'This book is not on this device. Once downloaded, it opens where you left off.',
-  percentRead: '{{percent}}% read',
   contents: {
     title: 'Contents',
     emptyTitle: 'No table of contents',

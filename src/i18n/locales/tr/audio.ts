@@ -14,9 +14,6 @@ export const audio = {
   skipForward: '{{seconds}} saniye ileri',
   statuses: {
     loading: 'Yükleniyor…',
-    playing: 'Çalıyor',
-    paused: 'Duraklatıldı',
-    ended: 'Sona erdi',
     failed: 'Kayıt açılamadı',
   },
 };

@@ -11,7 +11,6 @@ export const reader = {
   numberedNote: 'Dipnot {{number}}',
   continueReading: 'Kaldığınız yerden devam edin',
   notDownloaded: 'Bu kitap bu cihazda yok. İndirdiğinizde kaldığınız yerden açılır.',
-  percentRead: '%{{percent}} okundu',
   contents: {
     title: 'İçindekiler',
     emptyTitle: 'İçindekiler listesi yok',
