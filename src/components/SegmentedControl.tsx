@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing } from '../theme/layout';
 import { Text } from './Text';
@@ -17,10 +18,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Segments are about equal, unless the longest label needs the room of the others.
+  const minWidth = useIsNarrowScreen() ? undefined : (`${90 / segments.length}%` as const);
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.controlBackground }]}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
+        const backgroundColor = isSelected ? colors.brand : 'transparent';
         return (
           <Touchable
             key={segment.value}
@@ -28,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, { backgroundColor: isSelected ? colors.brand : 'transparent' }]}
+            style={[styles.segment, { minWidth, backgroundColor }]}
           >
             <Text
               variant="captionStrong"
@@ -54,7 +58,7 @@ const styles = StyleSheet.create({
     minHeight: 42,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
     overflow: 'hidden',
   },

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, Text, View } from 'react-native';
 import type { Book } from '../../features/library/book';
 import { useMediaUrl } from '../../hooks/library/useMediaUrl';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { coverColors } from '../../theme/coverColors';
 import { radii } from '../../theme/layout';
 import { fonts } from '../../theme/typography';
+import { Skeleton } from '../Skeleton';
 
-export const COVER_ASPECT_RATIO = 9 / 13;
-export const LIST_COVER_WIDTH = 72;
-
+const COVER_ASPECT_RATIO = 9 / 13;
+const LIST_COVER_WIDTH = 72;
 const NARROW_LIST_COVER_WIDTH = 52;
-const NARROW_WINDOW_WIDTH = 340;
 const MIN_WIDTH_WITH_AUTHOR = 110;
 
 // Literata's letters average about 0.6 em.
@@ -20,6 +20,10 @@ interface BookCoverProps {
   book: Pick<Book, 'title' | 'author' | 'coverKey'>;
   /** Defaults to a list's width, which is smaller where the text beside it needs the room. */
   width?: number;
+}
+
+function useListCoverWidth(): number {
+  return useIsNarrowScreen() ? NARROW_LIST_COVER_WIDTH : LIST_COVER_WIDTH;
 }
 
 function pickBackgroundColor(title: string): string | undefined {
@@ -38,9 +42,8 @@ function getTitleFontSize(title: string, lineWidth: number): number {
  * wherever it is missing or fails. Screen readers skip it: the title is always beside it.
  */
 export function BookCover({ book, width: fixedWidth }: BookCoverProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const isNarrow = windowWidth / fontScale < NARROW_WINDOW_WIDTH;
-  const width = fixedWidth ?? (isNarrow ? NARROW_LIST_COVER_WIDTH : LIST_COVER_WIDTH);
+  const listWidth = useListCoverWidth();
+  const width = fixedWidth ?? listWidth;
   const imageUrl = useMediaUrl(book.coverKey);
   const padding = width * 0.11;
   const fontSize = getTitleFontSize(book.title, width - 2 * padding);
@@ -69,6 +72,14 @@ export function BookCover({ book, width: fixedWidth }: BookCoverProps): ReactEle
       <View style={[StyleSheet.absoluteFill, styles.edge]} />
     </View>
   );
+}
+
+export function BookCoverSkeleton({
+  width: fixedWidth,
+}: Pick<BookCoverProps, 'width'>): ReactElement {
+  const listWidth = useListCoverWidth();
+  const width = fixedWidth ?? listWidth;
+  return <Skeleton width={width} height={width / COVER_ASPECT_RATIO} />;
 }
 
 const styles = StyleSheet.create({

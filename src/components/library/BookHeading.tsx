@@ -5,7 +5,7 @@ import { spacing } from '../../theme/layout';
 import { Skeleton } from '../Skeleton';
 import { Column } from '../Stack';
 import { Text } from '../Text';
-import { BookCover, COVER_ASPECT_RATIO } from './BookCover';
+import { BookCover, BookCoverSkeleton } from './BookCover';
 
 const COVER_WIDTH = 144;
 
@@ -29,7 +29,7 @@ export function BookHeading({ book }: { book: Book }): ReactElement {
 export function BookHeadingSkeleton(): ReactElement {
   return (
     <Column gap="lg" align="center" style={styles.heading}>
-      <Skeleton width={COVER_WIDTH} height={COVER_WIDTH / COVER_ASPECT_RATIO} />
+      <BookCoverSkeleton width={COVER_WIDTH} />
       <Skeleton width="60%" height={22} />
       <Skeleton width="35%" />
     </Column>

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/layout';
 import { Card } from '../Card';
-import { BookCover, COVER_ASPECT_RATIO, LIST_COVER_WIDTH } from '../library/BookCover';
+import { BookCover, BookCoverSkeleton } from '../library/BookCover';
 import { Skeleton } from '../Skeleton';
 import { Column } from '../Stack';
 
@@ -27,7 +27,7 @@ export function CoverCard({ book, onPress, children }: CoverCardProps): ReactEle
 export function CoverCardSkeleton(): ReactElement {
   return (
     <Card style={styles.card}>
-      <Skeleton width={LIST_COVER_WIDTH} height={LIST_COVER_WIDTH / COVER_ASPECT_RATIO} />
+      <BookCoverSkeleton />
       <Column isFlexible gap="md">
         <Skeleton width="70%" height={20} />
         <Skeleton width="50%" />

@@ -7,11 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import {
-  BookCover,
-  COVER_ASPECT_RATIO,
-  LIST_COVER_WIDTH,
-} from '../../components/library/BookCover';
+import { BookCover, BookCoverSkeleton } from '../../components/library/BookCover';
 import { BookProgress } from '../../components/library/BookProgress';
 import { DownloadNotice } from '../../components/library/DownloadNotice';
 import { Skeleton } from '../../components/Skeleton';
@@ -106,7 +102,7 @@ export function FreeBookCardSkeleton(): ReactElement {
   return (
     <Card style={styles.card}>
       <Row gap="lg">
-        <Skeleton width={LIST_COVER_WIDTH} height={LIST_COVER_WIDTH / COVER_ASPECT_RATIO} />
+        <BookCoverSkeleton />
         <Column gap="md" isFlexible>
           <Skeleton width="70%" height={20} />
           <Skeleton width="45%" />

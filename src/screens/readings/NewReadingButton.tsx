@@ -2,21 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
-// Below this width, at a font scale of 1, the label would break the tab's title across lines.
-const MIN_WIDTH_FOR_LABEL = 350;
-
+/** An icon alone where its label would break the tab's title across lines. */
 export function NewReadingButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const label = t('readings.list.newReading');
   const openForm = (): void => navigation.navigate('ReadingForm');
 
-  return width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+  return isNarrowScreen ? (
     <IconButton
       icon={Plus}
       label={label}
