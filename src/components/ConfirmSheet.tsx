@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme/layout';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { Column } from './Stack';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
@@ -36,9 +39,11 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-      <Text color="secondaryText">{message}</Text>
-      {children}
-      <ErrorBanner error={error} />
+      <Column gap="md" style={styles.body}>
+        <Text color="secondaryText">{message}</Text>
+        {children}
+        <ErrorBanner error={error} />
+      </Column>
       <Button
         variant={isDestructive ? 'destructive' : 'primary'}
         label={confirmLabel}
@@ -49,3 +54,5 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ body: { marginBottom: spacing.sm } });

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   iconCircle: { padding: spacing.xxl, marginBottom: spacing.sm, borderRadius: radii.pill },
-  action: { marginTop: spacing.sm, maxWidth: '100%' },
+  action: { marginTop: spacing.md, maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../hooks/useTheme';
-import { SCREEN_MARGIN, spacing } from '../theme/layout';
+import { radii, SCREEN_MARGIN, spacing } from '../theme/layout';
 import { Column } from './Stack';
 
 interface ScreenProps {
@@ -21,10 +21,15 @@ export function Screen({ header, footer, hasList = false, children }: ScreenProp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: footer ? 0 : bottomInset,
+  };
+  const footerStyle = {
+    backgroundColor: colors.cardBackground,
+    paddingBottom: Math.max(bottomInset + spacing.xs, spacing.lg),
   };
 
   return (
@@ -44,7 +49,7 @@ export function Screen({ header, footer, hasList = false, children }: ScreenProp
           <ScrollBody>{children}</ScrollBody>
         )}
         {footer && (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" style={[styles.footer, footerStyle]}>
             {footer}
           </Column>
         )}
@@ -76,5 +81,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: spacing.xxl,
   },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md },
+  footer: {
+    paddingTop: spacing.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: '0 -6px 24px rgba(6, 78, 59, 0.07)',
+  },
 });
