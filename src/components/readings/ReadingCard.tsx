@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getHeldSectionNumbers, type GroupReading } from '../../features/readings/groupReading';
 import { countSectionStates } from '../../features/readings/section';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
@@ -55,7 +54,7 @@ export function ReadingCard({ reading, isCompact = false }: ReadingCardProps): R
   return (
     <Card onPress={() => navigation.navigate('ReadingDetail', { readingId: reading.id })}>
       <Row isWrapping gap="sm" justify="space-between">
-        <Text variant="heading" numberOfLines={2} style={styles.title}>
+        <Text variant="heading" numberOfLines={2}>
           {reading.title || t('readings.untitled')}
         </Text>
         <ReadingBadge reading={reading} />
@@ -77,8 +76,3 @@ export function ReadingCard({ reading, isCompact = false }: ReadingCardProps): R
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // The badge moves to its own line when it would leave the title less than this width.
-  title: { flexGrow: 1, flexBasis: 130 },
-});

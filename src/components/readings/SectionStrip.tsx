@@ -20,6 +20,6 @@ export function SectionStrip({ states }: { states: SectionState[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 3 },
+  strip: { flexDirection: 'row', gap: 3, marginVertical: 2 },
   bar: { flex: 1, height: 14, borderRadius: 3 },
 });

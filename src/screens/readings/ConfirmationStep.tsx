@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme/layout';
 
 interface ConfirmationStepProps {
   message: string;
@@ -27,7 +28,9 @@ export function ConfirmationStep({
   const { t } = useTranslation();
   return (
     <>
-      <Text color="secondaryText">{message}</Text>
+      <Text color="secondaryText" style={styles.message}>
+        {message}
+      </Text>
       <Row gap="sm" align="stretch">
         <Button
           isCompact
@@ -49,4 +52,4 @@ export function ConfirmationStep({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ message: { marginBottom: spacing.sm }, button: { flex: 1 } });

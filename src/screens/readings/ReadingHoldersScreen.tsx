@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
+import { SignInPrompt } from '../../components/SignInPrompt';
 import { CardSkeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -34,10 +37,12 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
   }
   return (
     <>
-      <SectionTitle title={t(`readings.counts.${state}`, { sectionCount: groupSections.length })} />
+      <SectionTitle
+        title={t(`readings.holders.${state}`, { sectionCount: groupSections.length })}
+      />
       <Card style={styles.group}>
         {groupSections.map(({ sectionNumber, isAssigned }) => (
-          <Row key={sectionNumber} accessible gap="md" align="flex-start">
+          <Row key={sectionNumber} accessible gap="md">
             <Column isFlexible>
               <Text variant="bodyStrong">
                 {holders.find((holder) => holder.sectionNumber === sectionNumber)?.name ??
@@ -49,7 +54,10 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
                 </Text>
               )}
             </Column>
-            <Text color="secondaryText">{t('readings.sectionTitle', { sectionNumber })}</Text>
+            <Badge
+              tone={state === 'taken' ? 'accent' : 'brand'}
+              label={t('readings.sectionTitle', { sectionNumber })}
+            />
           </Row>
         ))}
       </Card>
@@ -59,6 +67,7 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
 
 function HolderList({ detail }: { detail: ReadingDetail }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useSectionHolders(detail);
   if (detail.sections.every((section) => section.state === 'free')) {
     return (
@@ -66,6 +75,7 @@ function HolderList({ detail }: { detail: ReadingDetail }): ReactElement {
         icon={Users}
         title={t('readings.holders.emptyTitle')}
         message={t('readings.holders.emptyMessage')}
+        action={{ label: t('readings.holders.emptyAction'), onPress: navigation.goBack }}
       />
     );
   }
@@ -102,7 +112,15 @@ export function ReadingHoldersScreen({ route }: ScreenProps<'ReadingHolders'>): 
   const user = useCurrentUser();
   return (
     <Screen header={<ScreenHeader title={t('readings.menu.holders')} />}>
-      {user && <LiveHolderList readingId={route.params.readingId} userId={user.id} />}
+      {user ? (
+        <LiveHolderList readingId={route.params.readingId} userId={user.id} />
+      ) : (
+        <SignInPrompt
+          icon={Users}
+          title={t('readings.guest.title')}
+          message={t('readings.guest.invitedMessage')}
+        />
+      )}
     </Screen>
   );
 }

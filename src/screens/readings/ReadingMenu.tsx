@@ -100,11 +100,13 @@ export function ReadingMenu({ isOpen, reading, user, onClose }: ReadingMenuProps
           {canEditReading(reading, user) && (
             <ListRow icon={Pencil} title={t('readings.menu.edit')} onPress={openEditForm} />
           )}
-          <ListRow
-            icon={Flag}
-            title={t('readings.menu.report')}
-            onPress={() => openScreen('ReadingReport')}
-          />
+          {!isOrganiser(reading, user) && (
+            <ListRow
+              icon={Flag}
+              title={t('readings.menu.report')}
+              onPress={() => openScreen('ReadingReport')}
+            />
+          )}
           {canCloseReading(reading, user) && (
             <ListRow
               isDestructive

@@ -125,7 +125,8 @@ export function SectionSheetContent({
           />
         ))}
         <Button
-          variant="secondary"
+          // Below a second action, one more filled button would read as a third.
+          variant={actions.length > 1 ? 'text' : 'secondary'}
           label={t(actions.length > 0 ? 'common.cancel' : 'common.close')}
           onPress={onClose}
         />
