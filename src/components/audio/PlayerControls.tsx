@@ -1,15 +1,16 @@
+import Headphones from 'lucide-react-native/icons/headphones';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../features/audio/formatDuration';
 import { usePlaybackController } from '../../hooks/audio/usePlayback';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { SKIP_INTERVAL_SEC } from '../../services/audioPlayer';
 import type { Playback } from '../../services/playbackController';
-import { radii } from '../../theme/layout';
+import { radii, spacing } from '../../theme/layout';
 import { Banner } from '../Banner';
 import { Icon } from '../Icon';
 import { Slider } from '../Slider';
@@ -43,7 +44,7 @@ function SeekBar({ playback }: PlayerControlsProps): ReactElement {
         onDrag={setDraggedFraction}
         onRelease={seekToFraction}
       />
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.times}>
         <Text variant="caption" color="secondaryText" style={styles.time}>
           {formatDuration(positionSec)}
         </Text>
@@ -91,14 +92,17 @@ export function PlayerControls({ playback }: PlayerControlsProps): ReactElement 
 
   return (
     <Column gap="lg">
-      <Column gap="xs">
-        <Text role="heading" variant="title" align="center">
-          {record.title}
-        </Text>
-        <Text color="secondaryText" align="center">
-          {record.speaker}
-        </Text>
-      </Column>
+      <Row gap="lg">
+        <View style={[styles.artwork, { backgroundColor: colors.brandTint }]}>
+          <Icon glyph={Headphones} size={30} />
+        </View>
+        <Column isFlexible>
+          <Text role="heading" variant="title">
+            {record.title}
+          </Text>
+          <Text color="secondaryText">{record.speaker}</Text>
+        </Column>
+      </Row>
       {status === 'failed' && (
         <Banner tone="error" message={t(isOnline ? 'errors.playbackFailed' : 'errors.offline')} />
       )}
@@ -119,6 +123,9 @@ export function PlayerControls({ playback }: PlayerControlsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  artwork: { padding: spacing.lg, borderRadius: radii.field },
+  // The slider's touch area is much taller than its track.
+  times: { marginTop: -spacing.sm, pointerEvents: 'none' },
   time: { fontVariant: ['tabular-nums'] },
   button: {
     width: 64,

@@ -3,9 +3,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Saying } from '../../features/sayings/saying';
 import type { Favourites } from '../../hooks/sayings/useFavourites';
 import { useShareSaying } from '../../hooks/sayings/useShareSaying';
+import { spacing } from '../../theme/layout';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
@@ -25,7 +27,7 @@ export function SayingCard({ saying, caption, favourites }: SayingCardProps): Re
   const isFavourite = favourites.sayingIds.has(saying.id);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Touchable onPress={() => navigation.navigate('SayingDetail', { sayingId: saying.id })}>
         <Column gap="sm">
           <Text variant="caption" color="secondaryText">
@@ -58,3 +60,5 @@ export function SayingCard({ saying, caption, favourites }: SayingCardProps): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

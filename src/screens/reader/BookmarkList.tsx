@@ -47,7 +47,7 @@ export function BookmarkList({
         <Card style={styles.card}>
           <Touchable onPress={() => onSelect(location)} style={styles.passage}>
             <LocationLabel manifest={manifest} location={location} />
-            <BookText text={bookmark.excerpt.trim().replace(/\n+/g, '\n')} numberOfLines={2} />
+            <BookText text={bookmark.excerpt.trim().replace(/\n+/g, '\n')} numberOfLines={3} />
           </Touchable>
           <IconButton
             icon={Trash}

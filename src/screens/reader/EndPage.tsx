@@ -37,7 +37,7 @@ export function EndPage({ book, onRestart }: EndPageProps): ReactElement {
           {[book.title, book.author].filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.buttons}>
         <Button label={t('reader.end.close')} onPress={() => navigation.goBack()} />
         <Button variant="text" label={t('reader.end.restart')} onPress={onRestart} />
       </Column>
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   summary: { pointerEvents: 'none' },
+  buttons: { alignSelf: 'stretch' },
   cover: { marginBottom: spacing.lg },
 });

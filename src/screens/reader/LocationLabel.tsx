@@ -39,6 +39,7 @@ export function LocationLabel({ manifest, location }: LocationLabelProps): React
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  // An Arabic title would otherwise align right, against the percentage.
+  title: { flex: 1, textAlign: 'left' },
   percent: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
@@ -33,8 +33,8 @@ export function ReaderPanel({ isOpen, onClose, header, children }: ReaderPanelPr
         hasList
         header={
           <Row gap="sm">
+            <IconButton icon={ChevronLeft} label={t('common.close')} onPress={onClose} />
             <Column isFlexible>{header}</Column>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
         }
       >

@@ -44,7 +44,7 @@ export function SayingDetailScreen({
             <EmptyState
               icon={Quote}
               title={t('sayings.notFoundTitle')}
-              message={t('errors.notFound')}
+              message={t('sayings.notFoundMessage')}
               action={{ label: t('sayings.showAll'), onPress: openAllSayings }}
             />
           )}
@@ -97,6 +97,8 @@ export function SayingDetailScreen({
           subtitle={t('sayings.moreInCategory')}
           onPress={() => navigation.push('Sayings', { category: saying.category })}
         />
+      </Card>
+      <Card hasRows>
         <ListRow icon={Quote} title={t('sayings.showAll')} onPress={openAllSayings} />
       </Card>
     </Screen>

@@ -18,6 +18,7 @@ export const sayings: typeof tr.sayings = {
   emptyMessage: 'Sayings appear here once the foundation publishes them.',
   noFavouritesTitle: 'No favourites yet',
   noFavouritesMessage: 'Tap the heart beside a saying to keep it here.',
-  noMatchesMessage: 'No saying matches this search and these filters.',
+  noMatchesMessage: 'Try another word, or clear the filters.',
   notFoundTitle: 'Saying not found',
+  notFoundMessage: 'This saying may have been withdrawn.',
 };
