@@ -13,7 +13,7 @@ export class ChapterView {
   readonly element = document.createElement('section');
   pageCount = 1;
   private readonly columns = document.createElement('article');
-  private readonly highlights = document.createElement('aside');
+  private readonly backdrop = document.createElement('aside');
   private readonly textIndex: TextIndex;
   private readonly startOffsetsByPage = new Map<number, number>();
   private pageWidth = 1;
@@ -21,7 +21,7 @@ export class ChapterView {
   constructor(readonly chapter: PageChapter) {
     this.columns.append(parseBookHtml(chapter.html));
     raiseNoteMarkers(this.columns);
-    this.element.append(this.highlights, this.columns);
+    this.element.append(this.backdrop, this.columns);
     this.textIndex = new TextIndex(this.columns);
   }
 
@@ -43,6 +43,7 @@ export class ChapterView {
     // The columns are narrower than a page by its two margins.
     const marginsWidth = pageWidth - this.columns.clientWidth;
     this.pageCount = Math.max(1, Math.round((this.columns.scrollWidth + marginsWidth) / pageWidth));
+    this.backdrop.style.width = `${this.pageCount * pageWidth}px`;
   }
 
   /** Whitespace is on no page, so an offset stands for the next character that is drawn. */
@@ -90,7 +91,7 @@ export class ChapterView {
 
   /** Draws behind the text. Wrapping the text in an element would break Arabic shaping. */
   drawHighlight(startOffset: number, length: number): void {
-    const origin = this.element.getBoundingClientRect();
+    const origin = this.backdrop.getBoundingClientRect();
     const rects = this.textIndex.createRange(startOffset, startOffset + length).getClientRects();
     const marks = [...rects].map(({ left, top, width, height }) => {
       const mark = document.createElement('mark');
@@ -100,11 +101,11 @@ export class ChapterView {
       mark.style.height = `${height}px`;
       return mark;
     });
-    this.highlights.replaceChildren(...marks);
+    this.backdrop.replaceChildren(...marks);
   }
 
   clearHighlight(): void {
-    this.highlights.replaceChildren();
+    this.backdrop.replaceChildren();
   }
 
   /** `pageCount` if no character is drawn from `offset` on, in the direction of `step`. */

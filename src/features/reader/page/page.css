@@ -86,6 +86,14 @@ body > main > button {
   display: none;
 }
 
+/* Holds the highlights. It spans every page, because without a box around all the columns Chromium
+   spends about 30 times as long on assigning them to layers at each turn. */
+#track > section > aside {
+  position: absolute;
+  inset-inline-start: 0;
+  height: 100%;
+}
+
 #track > section > aside > mark {
   position: absolute;
   margin: 0 -2px;
