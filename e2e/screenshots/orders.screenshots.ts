@@ -125,6 +125,12 @@ test('loading and failure', async ({ openDevice, capture, t }) => {
   await capture('my-orders-offline');
 });
 
+test('staff without orders', async ({ openDevice, capture, t }) => {
+  const device = await openStaffOrders(openDevice);
+  await getVisibleText(device, t('orders.staff.emptyTitle')).waitFor();
+  await capture('staff-empty');
+});
+
 test('staff', async ({ openDevice, capture, t }) => {
   await runSeeds([seedOrders]);
   await saveOrder({
@@ -150,4 +156,9 @@ test('staff', async ({ openDevice, capture, t }) => {
   await clickButton(page, t('orders.staff.actions.shipped.confirm'));
   await getVisibleText(device, t('errors.invalidTrackingCode')).waitFor();
   await capture('staff-ship-sheet');
+  await clickButton(page, t('common.cancel'));
+
+  await clickButton(page, t('orders.staff.actions.cancelled.label'));
+  await getVisibleText(device, t('orders.staff.actions.cancelled.question')).waitFor();
+  await capture('staff-cancel-sheet');
 });

@@ -4,7 +4,9 @@ import { seedLibrary } from '../../dev/seed/library';
 import { seedOrders } from '../../dev/seed/orders';
 import { seedSayings } from '../../dev/seed/sayings';
 import { runSeeds } from '../../dev/seed/seedContext';
-import { clickButton } from '../support/locators';
+import { buildSaying } from '../../dev/testing/buildSaying';
+import { storeSayings } from '../../dev/testing/storeSayings';
+import { clickButton, getVisibleText } from '../support/locators';
 import { test } from '../support/screenshotFixtures';
 import { openStaffArea } from '../support/staffArea';
 
@@ -52,4 +54,28 @@ test('menu, empty list and refused forms', async ({ openDevice, capture, t }) =>
 
   await clickButton(page, t('staff.books.add'));
   await capture('book-kind-sheet');
+
+  await clickButton(page, t('staff.books.paid'));
+  await clickButton(page, t('common.save'));
+  await page.getByText(t('errors.invalidStock')).waitFor();
+  await capture('new-book-errors', { isFullHeight: true });
+});
+
+test('unpublished content, search and failure', async ({ openDevice, capture, t }) => {
+  await storeSayings([buildSaying(1, { active: false }), buildSaying(2)]);
+  const device = await openStaffArea(openDevice);
+  const { page } = device;
+  await clickButton(page, t('staff.sayings.title'));
+  await page.getByText(t('staff.retired')).waitFor();
+  await capture('unpublished-list');
+
+  await page.getByRole('searchbox').fill('xyz');
+  await page.getByText(t('common.noResults')).waitFor();
+  await capture('no-results');
+
+  await clickButton(page, t('common.back'));
+  await device.goOffline();
+  await clickButton(page, t('staff.audioRecords.title'));
+  await getVisibleText(device, t('common.noConnection')).waitFor();
+  await capture('list-offline');
 });

@@ -10,8 +10,17 @@ const STOCK_TONES: Record<StockState, Tone> = {
   soldOut: 'neutral',
 };
 
-export function StockBadge({ stock }: { stock: number }): ReactElement {
+interface StockBadgeProps {
+  stock: number;
+  /** For staff, who need the number also when the stock is not low. */
+  showsCount?: boolean;
+}
+
+export function StockBadge({ stock, showsCount = false }: StockBadgeProps): ReactElement {
   const { t } = useTranslation();
   const state = getStockState(stock);
-  return <Badge label={t(`orders.store.${state}`, { count: stock })} tone={STOCK_TONES[state]} />;
+  const labelKey = showsCount && state === 'inStock' ? 'stockCount' : state;
+  return (
+    <Badge label={t(`orders.store.${labelKey}`, { count: stock })} tone={STOCK_TONES[state]} />
+  );
 }

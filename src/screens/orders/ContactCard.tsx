@@ -40,6 +40,7 @@ export function ContactCard({ name, lines, phone, email }: ContactCardProps): Re
           <ListRow
             icon={Phone}
             title={formatPhone(phone)}
+            trailing={null}
             onPress={() => linkOpening.mutate(buildPhoneUrl(phone))}
           />
         )}
@@ -47,6 +48,7 @@ export function ContactCard({ name, lines, phone, email }: ContactCardProps): Re
           <ListRow
             icon={Mail}
             title={email}
+            trailing={null}
             onPress={() => linkOpening.mutate(buildMailUrl(email))}
           />
         )}

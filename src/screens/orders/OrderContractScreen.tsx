@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { Text } from '../../components/Text';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,12 +16,13 @@ export function OrderContractScreen({ route }: ScreenProps<'OrderContract'>): Re
     <OrderScreen orderId={route.params.orderId} title={t('orders.detail.contract')}>
       {({ number, contract, contractAcceptedAt }) => (
         <>
-          <Text color="secondaryText">
-            {t('orders.detail.acceptedAt', {
-              number,
-              time: formatDate(contractAcceptedAt, 'dateTime'),
-            })}
-          </Text>
+          <Card>
+            <DetailRow label={t('orders.payment.reference')} value={number} />
+            <DetailRow
+              label={t('orders.detail.acceptedAt')}
+              value={formatDate(contractAcceptedAt, 'dateTime')}
+            />
+          </Card>
           <ContractParts contract={contract} />
           <Text color="secondaryText">{contract.acceptance}</Text>
         </>

@@ -46,7 +46,7 @@ export function OrderScreen({
     <EmptyState
       icon={PackageX}
       title={t('orders.detail.notFoundTitle')}
-      message={t('errors.notFound')}
+      message={t('orders.detail.notFoundMessage')}
       action={{
         label: t('orders.list.title'),
         onPress: () => navigation.navigate('MyOrders', undefined, { pop: true }),

@@ -28,6 +28,8 @@ export function StatusActions({ order }: { order: Order }): ReactElement {
   });
   const [status, setStatus] = useState<NextOrderStatus>('confirmed');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // After a withdrawal, moving the order on is possible but no longer the expected step.
+  const advanceVariant = order.withdrawal ? 'secondary' : 'primary';
 
   function openSheet(nextStatus: NextOrderStatus): void {
     statusChange.reset();
@@ -60,7 +62,7 @@ export function StatusActions({ order }: { order: Order }): ReactElement {
       {getNextStatuses(order.status).map((nextStatus) => (
         <Button
           key={nextStatus}
-          variant={nextStatus === 'cancelled' ? 'destructive' : 'primary'}
+          variant={nextStatus === 'cancelled' ? 'destructive' : advanceVariant}
           label={t(`orders.staff.actions.${nextStatus}.label`)}
           onPress={() => openSheet(nextStatus)}
         />

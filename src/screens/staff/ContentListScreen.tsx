@@ -1,8 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconGlyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -11,16 +9,14 @@ import { NoResultsState } from '../../components/NoResultsState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useContentList } from '../../hooks/staff/useContentList';
 import type { CONTENT_COLLECTIONS, ContentCollection } from '../../services/firebase/staffContent';
+import { ContentCard, type ContentDescription } from './ContentCard';
 
 interface ContentListScreenProps<Item> {
   content: ContentCollection<Item> & { name: keyof typeof CONTENT_COLLECTIONS };
   icon: IconGlyph;
-  /** A row's texts, which are also what the search matches. */
-  describeItem: (item: Item) => { title: string; details: (string | null)[] };
+  describeItem: (item: Item) => ContentDescription;
   onAdd: () => void;
   onEdit: (item: Item) => void;
   /** Drawn above the rows. */
@@ -44,27 +40,6 @@ export function ContentListScreen<Item extends { id: string; active: boolean }>(
   });
   const addLabel = t(`staff.${content.name}.add`);
 
-  function renderItem(item: Item): ReactElement {
-    const { title, details } = describeItem(item);
-    return (
-      <Card onPress={() => onEdit(item)}>
-        <Column gap="xs">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
-        {!item.active && (
-          <Row>
-            <Badge tone="neutral" label={t('staff.retired')} />
-          </Row>
-        )}
-      </Card>
-    );
-  }
-
   const header = (
     <>
       <ScreenHeader title={t(`staff.${content.name}.title`)}>
@@ -76,7 +51,11 @@ export function ContentListScreen<Item extends { id: string; active: boolean }>(
           onPress={onAdd}
         />
       </ScreenHeader>
-      <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        label={t(`staff.${content.name}.search`)}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
     </>
   );
   const emptyState = searchText ? (
@@ -95,7 +74,13 @@ export function ContentListScreen<Item extends { id: string; active: boolean }>(
       <List
         query={items}
         header={searchText ? null : children}
-        renderItem={renderItem}
+        renderItem={(item) => (
+          <ContentCard
+            {...describeItem(item)}
+            isActive={item.active}
+            onPress={() => onEdit(item)}
+          />
+        )}
         emptyState={emptyState}
         scrollResetKey={searchText}
       />

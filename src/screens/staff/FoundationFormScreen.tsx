@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormFields';
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS } from '../../components/inputProps';
@@ -17,6 +18,16 @@ import {
 } from '../../features/staff/contentContracts';
 import { useSaveContent } from '../../hooks/staff/useSaveContent';
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
+import { spacing } from '../../theme/layout';
+
+/** Larger than a `SectionTitle`, which would look like a field's label. */
+function FormSectionTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text role="heading" variant="heading" color="brandText" style={styles.sectionTitle}>
+      {title}
+    </Text>
+  );
+}
 
 function FoundationForm({ settings }: { settings: FoundationSettings }): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +56,7 @@ function FoundationForm({ settings }: { settings: FoundationSettings }): ReactEl
       <Text color="secondaryText">{t('staff.foundation.introduction')}</Text>
       <FormTextField {...getFieldProps('name')} autoCapitalize="words" />
       <FormTextField {...getFieldProps('registrationNumber')} inputMode="numeric" />
+      <FormSectionTitle title={t('staff.foundation.contactSection')} />
       <FormTextField {...getFieldProps('address')} autoComplete="street-address" multiline />
       <FormTextField {...getFieldProps('phone')} {...PHONE_INPUT_PROPS} />
       <FormTextField
@@ -52,6 +64,7 @@ function FoundationForm({ settings }: { settings: FoundationSettings }): ReactEl
         hint={t('staff.foundation.emailHint')}
         {...EMAIL_INPUT_PROPS}
       />
+      <FormSectionTitle title={t('staff.foundation.salesSection')} />
       <FormTextField {...getFieldProps('returnCarrier')} autoCapitalize="words" />
       <FormTextField
         {...getFieldProps('paymentInstructions')}
@@ -76,3 +89,7 @@ export function FoundationFormScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionTitle: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
+});

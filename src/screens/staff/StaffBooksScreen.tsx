@@ -3,28 +3,37 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { BookCover } from '../../components/library/BookCover';
 import { ListRow } from '../../components/ListRow';
+import { StockBadge } from '../../components/orders/StockBadge';
 import { Sheet } from '../../components/Sheet';
 import type { Book } from '../../features/library/book';
 import { formatPrice } from '../../features/orders/money';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ScreenProps } from '../../navigation/routes';
 import { CONTENT_COLLECTIONS } from '../../services/firebase/staffContent';
+import type { ContentDescription } from './ContentCard';
 import { ContentListScreen } from './ContentListScreen';
+
+const COVER_WIDTH = 52;
 
 export function StaffBooksScreen({ navigation }: ScreenProps<'StaffBooks'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isKindSheetOpen, setIsKindSheetOpen] = useState(false);
 
-  function listDetails(book: Book): string[] {
-    return book.kind === 'paid'
-      ? [
-          book.author,
-          formatPrice(book.priceTry, language),
-          t('staff.books.stockCount', { count: book.stock }),
-        ]
-      : [book.author, t('staff.books.freeVersion', { version: book.version })];
+  function describeBook(book: Book): ContentDescription {
+    const leading = <BookCover book={book} width={COVER_WIDTH} />;
+    if (book.kind === 'free') {
+      const version = t('staff.books.freeVersion', { version: book.version });
+      return { title: book.title, details: [book.author, version], leading };
+    }
+    return {
+      title: book.title,
+      details: [book.author, formatPrice(book.priceTry, language)],
+      leading,
+      badge: <StockBadge stock={book.stock} showsCount />,
+    };
   }
 
   function editBook(book: Book): void {
@@ -45,7 +54,7 @@ export function StaffBooksScreen({ navigation }: ScreenProps<'StaffBooks'>): Rea
       <ContentListScreen
         content={CONTENT_COLLECTIONS.books}
         icon={BookOpen}
-        describeItem={(book) => ({ title: book.title, details: listDetails(book) })}
+        describeItem={describeBook}
         onAdd={() => setIsKindSheetOpen(true)}
         onEdit={editBook}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { fillHolyDaysContract } from '../../features/holyDays/holyDaysContracts';
 import { useCallable } from '../../hooks/useCallable';
 import { useFormatDate } from '../../hooks/useFormatDate';
@@ -43,6 +44,9 @@ export function StaffHolyDaysScreen({ navigation }: ScreenProps<'StaffHolyDays'>
         isLoading={fillCalendar.isPending}
         onPress={() => fillCalendar.mutate({}, { onSuccess: showResult })}
       />
+      <Text variant="caption" color="secondaryText" align="center">
+        {t('staff.holyDays.fillHint')}
+      </Text>
       <ErrorBanner error={fillCalendar.error} />
     </ContentListScreen>
   );

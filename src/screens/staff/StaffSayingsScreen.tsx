@@ -13,6 +13,7 @@ export function StaffSayingsScreen({ navigation }: ScreenProps<'StaffSayings'>):
       icon={Quote}
       describeItem={({ text, author, category, publishOn }) => ({
         title: text,
+        titleVariant: 'serif',
         details: [author, category, publishOn && formatDate(publishOn, 'date')],
       })}
       onAdd={() => navigation.navigate('SayingForm')}

@@ -23,6 +23,7 @@ export const orders = {
   },
   store: {
     inStock: 'Stokta',
+    stockCount: 'Stokta {{count}} adet',
     lowStock: 'Son {{count}} adet',
     soldOut: 'Tükendi',
     priceNote: 'Fiyatlara KDV ve Türkiye içi kargo dâhildir.',
@@ -42,7 +43,7 @@ export const orders = {
     title: 'Satıcı',
     contact: 'Satıcıya ulaşın',
     registrationNumber: 'MERSİS / vergi no: {{registrationNumber}}',
-    missing: 'Vakıf iletişim bilgilerini henüz girmedi.',
+    missing: 'Vakfın iletişim bilgileri henüz eklenmedi.',
   },
   form: {
     title: 'Sipariş bilgileri',
@@ -59,7 +60,7 @@ export const orders = {
   },
   review: {
     title: 'Sözleşme ve onay',
-    introduction: 'Bilgilerinizi ve koşulları okuyun; siparişi sayfanın sonunda onaylayacaksınız.',
+    introduction: 'Bilgilerinizi kontrol edip koşulları okuyun. Onay kutusu sayfanın sonunda.',
     priceChanged: 'Kitabın fiyatı {{oldPrice}} iken {{newPrice}} oldu. Toplam tutar güncellendi.',
     offerChanged: 'Sözleşmedeki bilgiler değişti. Lütfen okuyup yeniden onaylayın.',
     submit: 'Ödeme yükümlülüğüyle sipariş ver',
@@ -74,7 +75,7 @@ export const orders = {
     title: 'Nasıl ödeyeceksiniz?',
     amount: 'Ödenecek tutar',
     reference: 'Sipariş no',
-    nextStep: 'Vakıf siparişinizi onayladığında size bildireceğiz.',
+    nextStep: 'Siparişiniz onaylandığında size haber vereceğiz.',
     seeContract: 'Ödeme bilgileri sözleşmenizde yazılıdır.',
   },
   list: {
@@ -83,26 +84,27 @@ export const orders = {
     emptyMessage: 'Kitaplıktaki mağazadan verdiğiniz siparişler burada görünür.',
     openLibrary: 'Kitaplığa git',
     signInTitle: 'Siparişleriniz için giriş yapın',
-    signInMessage: 'Sipariş vermek ve siparişlerinizi izlemek için hesabınıza girin.',
+    signInMessage: 'Verdiğiniz siparişleri ve kargo durumlarını burada izlersiniz.',
   },
   detail: {
     title: 'Sipariş',
     notFoundTitle: 'Sipariş bulunamadı',
+    notFoundMessage: 'Bağlantı hatalı ya da sipariş başka bir hesaba ait olabilir.',
     recipient: 'Teslimat adresi',
     contract: 'Sözleşme ve ön bilgilendirme',
-    acceptedAt: 'Sipariş {{number}} · {{time}} tarihinde onaylandı',
+    acceptedAt: 'Kabul tarihi',
     refund: 'Ödeme yaptıysanız tutar 14 gün içinde geri ödenir.',
   },
   withdrawal: {
     title: 'Cayma bildirimi',
     explanation:
-      'Bu siparişten caydığınızı satıcıya bildirirsiniz; gerekçe göstermeniz gerekmez. Ödediğiniz tutar 14 gün içinde geri ödenir.',
+      'Siparişten vazgeçtiğinizi satıcıya bildirin; gerekçe göstermeniz gerekmez. Ödediğiniz tutar 14 gün içinde geri ödenir.',
     deadline: 'Son gün {{date}}',
     note: 'Notunuz',
     send: 'Cayma bildirimini gönder',
     received: 'Cayma bildiriminiz alındı',
     nextSteps:
-      'Ödediğiniz tutar 14 gün içinde geri ödenir. Kitap elinize ulaştıysa sözleşmedeki taşıyıcıyla ücretsiz geri gönderebilirsiniz.',
+      'Ödediğiniz tutar 14 gün içinde geri ödenir. Kitap elinize ulaştıysa sözleşmede yazan kargo firmasıyla ücretsiz geri gönderebilirsiniz.',
     badge: 'Cayma bildirildi',
   },
   staff: {
@@ -140,7 +142,7 @@ export const orders = {
         label: 'Siparişi iptal et',
         question: 'Sipariş iptal edilsin mi?',
         message:
-          'Kitaplar stoğa döner ve alıcıya bildirim gider. Ödeme alındıysa 14 gün içinde geri ödeyin. Bu işlem geri alınamaz.',
+          'Kitaplar stoka döner ve alıcıya bildirim gider. Ödeme alındıysa 14 gün içinde geri ödeyin. Bu işlem geri alınamaz.',
         confirm: 'Evet, iptal et',
       },
     },
@@ -165,8 +167,7 @@ export const orders = {
       opening:
         '{{number}} numaralı siparişin alıcısı {{time}} tarihinde cayma bildirdi. Ödeme alındıysa 14 gün içinde geri ödenmelidir.',
     },
-    openStaffArea:
-      'Ayrıntıları uygulamada, görevli alanındaki Siparişler bölümünde görebilirsiniz.',
+    openStaffArea: 'Ayrıntıları uygulamada Profil › Yönetim › Siparişler bölümünde görebilirsiniz.',
   },
 };
 
