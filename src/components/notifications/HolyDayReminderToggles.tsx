@@ -35,6 +35,15 @@ export function HolyDayReminderToggles({ holyDayId }: HolyDayReminderTogglesProp
   return (
     <>
       <SectionTitle title={t('notifications.holyDayToggles.title')} />
+      {settings.holyDay ? (
+        <NotificationAccessBanner />
+      ) : (
+        <Banner
+          icon={BellOff}
+          message={t('notifications.holyDayToggles.typeOff')}
+          actions={[enableAction]}
+        />
+      )}
       <Card hasRows>
         {HOLY_DAY_REMINDERS.map(({ name, time }) => (
           <ToggleRow
@@ -55,15 +64,6 @@ export function HolyDayReminderToggles({ holyDayId }: HolyDayReminderTogglesProp
           />
         ))}
       </Card>
-      {settings.holyDay ? (
-        <NotificationAccessBanner />
-      ) : (
-        <Banner
-          icon={BellOff}
-          message={t('notifications.holyDayToggles.typeOff')}
-          actions={[enableAction]}
-        />
-      )}
     </>
   );
 }

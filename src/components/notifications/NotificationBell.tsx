@@ -22,7 +22,10 @@ export function NotificationBell(): ReactElement {
       />
       {hasUnread && (
         <View
-          style={[styles.mark, { backgroundColor: colors.accent, borderColor: colors.background }]}
+          style={[
+            styles.mark,
+            { backgroundColor: colors.brandText, borderColor: colors.background },
+          ]}
         />
       )}
     </View>

@@ -2,9 +2,9 @@ import type * as tr from '../tr/notifications';
 
 export const notifications: typeof tr.notifications = {
   title: 'Notifications',
-  titleWithUnread: 'Notifications, you have unread ones',
+  titleWithUnread: 'Notifications, some unread',
   types: {
-    prayer: { title: 'Prayer times', description: 'When each time begins' },
+    prayer: { title: 'Prayer times', description: 'At the start of each prayer time' },
     reading: { title: 'Readings', description: 'Before the due date, and when completed' },
     holyDay: { title: 'Holy days', description: 'A week before, a day before, that morning' },
     order: { title: 'Orders', description: 'When the status changes' },
@@ -15,20 +15,19 @@ export const notifications: typeof tr.notifications = {
     unread: 'New',
     markAllRead: 'Mark all as read',
     emptyTitle: 'No notifications yet',
-    emptyMessage:
-      'When a reading you joined is completed, or your order’s status changes, you will see it here.',
+    emptyMessage: 'Updates on the readings you join and on your orders appear here.',
     openSettings: 'Set up notifications',
-    guestTitle: 'News of readings and orders',
+    guestTitle: 'Reading and order updates',
     guestMessage:
-      'Sign in to see it. Prayer time, holy day and daily saying notifications need no account.',
+      'Sign in to see them. You do not need an account for prayer time, holy day or daily saying notifications.',
   },
   quietHours: {
     title: 'Quiet hours',
     description: 'No notifications in this period',
     start: 'Start',
     end: 'End',
-    conflict_one: '{{names}} is in this period, so you will not be notified of it.',
-    conflict_other: '{{names}} are in this period, so you will not be notified of them.',
+    conflict_one: 'This notification will be silenced: {{names}}.',
+    conflict_other: 'These notifications will be silenced: {{names}}.',
     emptyRange: 'The start and the end are the same, so nothing is silenced.',
     holyDayReminder: 'Holy day reminder',
     sectionReminder: 'Section reminder',
@@ -59,8 +58,8 @@ export const notifications: typeof tr.notifications = {
     dayBefore: 'A day before',
     morning: 'That morning',
     time: 'At {{time}}',
-    quietTime: '{{time}} is in quiet hours; it will not arrive',
-    typeOff: 'You have turned holy day notifications off.',
+    quietTime: 'Silenced: {{time}} is in your quiet hours',
+    typeOff: 'Holy day notifications are off, so these reminders will not arrive.',
     enable: 'Turn them on',
   },
   prayer: {
@@ -91,5 +90,5 @@ export const notifications: typeof tr.notifications = {
 
 export const notificationsErrors: typeof tr.notificationsErrors = {
   notificationsBlocked: 'First allow notifications in your phone’s settings.',
-  quietHoursActive: 'It is quiet hours now, so no notification will arrive.',
+  quietHoursActive: 'Quiet hours are on right now, so no notification will arrive.',
 };

@@ -13,8 +13,7 @@ export const notifications = {
     unread: 'Yeni',
     markAllRead: 'Tümünü okundu say',
     emptyTitle: 'Henüz bildiriminiz yok',
-    emptyMessage:
-      'Katıldığınız bir hatim tamamlandığında ya da siparişinizin durumu değiştiğinde burada görürsünüz.',
+    emptyMessage: 'Katıldığınız hatimlerle ve siparişlerinizle ilgili haberler burada görünür.',
     openSettings: 'Bildirimleri ayarla',
     guestTitle: 'Hatim ve sipariş haberleri',
     guestMessage:
@@ -57,8 +56,8 @@ export const notifications = {
     dayBefore: 'Bir gün önce',
     morning: 'O günün sabahı',
     time: 'Saat {{time}}',
-    quietTime: 'Saat {{time}} sessiz saatlerde; gelmeyecek',
-    typeOff: 'Dinî gün bildirimlerini kapatmışsınız.',
+    quietTime: '{{time}} sessiz saatlere denk geliyor; bildirim gelmeyecek',
+    typeOff: 'Dinî gün bildirimleri kapalı olduğu için bu hatırlatmalar gelmez.',
     enable: 'Bildirimleri aç',
   },
   prayer: {
