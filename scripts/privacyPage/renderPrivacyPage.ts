@@ -7,8 +7,11 @@ import type { Language } from '../../src/features/common/schemas';
 import type { FoundationSettings } from '../../src/features/foundation/foundationSettings';
 import { lightTheme } from '../../src/theme/colors';
 
-function renderSection({ id, heading, paragraphs }: PrivacyNoticeSection): string {
-  const body = paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`).join('\n');
+function renderSection({ id, heading, paragraphs, details }: PrivacyNoticeSection): string {
+  const detailLines = details.map(({ label, value }) => `${label}: ${value}`);
+  const body = [...paragraphs, ...detailLines]
+    .map((text) => `<p>${escapeHtml(text)}</p>`)
+    .join('\n');
   return `<h2 id="${id}">${escapeHtml(heading)}</h2>\n${body}`;
 }
 

@@ -1,6 +1,7 @@
 import { getTranslator } from '../../i18n/locales/translate';
 import type { Language } from '../common/schemas';
 import type { FoundationSettings } from '../foundation/foundationSettings';
+import { formatPhone } from '../orders/phone';
 import { DELETION_DELAY_DAYS } from './deletion';
 
 /** Stored with each acknowledgement and consent. Raise it when either text changes in meaning. */
@@ -23,6 +24,8 @@ export interface PrivacyNoticeSection {
   id: (typeof SECTION_IDS)[number];
   heading: string;
   paragraphs: string[];
+  /** Labelled values that follow the paragraphs. */
+  details: { label: string; value: string }[];
 }
 
 export interface PrivacyNotice {
@@ -38,7 +41,10 @@ export function buildPrivacyNotice(
 ): PrivacyNotice {
   const t = getTranslator(language);
   const controllerDetails = CONTROLLER_DETAILS.filter((detail) => foundation[detail] !== '').map(
-    (detail) => `${t(`account.privacy.details.${detail}`)}: ${foundation[detail]}`,
+    (detail) => ({
+      label: t(`account.privacy.details.${detail}`),
+      value: detail === 'phone' ? formatPhone(foundation.phone) : foundation[detail],
+    }),
   );
 
   return {
@@ -47,15 +53,11 @@ export function buildPrivacyNotice(
     sections: SECTION_IDS.map((id) => ({
       id,
       heading: t(`account.privacy.sections.${id}.heading`),
-      paragraphs: [
-        ...t(`account.privacy.sections.${id}.paragraphs`, {
-          returnObjects: true,
-          days: DELETION_DELAY_DAYS,
-        }),
-        ...(id === 'controller' && controllerDetails.length > 0
-          ? [controllerDetails.join('\n')]
-          : []),
-      ],
+      paragraphs: t(`account.privacy.sections.${id}.paragraphs`, {
+        returnObjects: true,
+        days: DELETION_DELAY_DAYS,
+      }),
+      details: id === 'controller' ? controllerDetails : [],
     })),
   };
 }

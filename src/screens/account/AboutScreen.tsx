@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import {
   CITY_DATA_CREDIT,
@@ -21,6 +21,7 @@ import {
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { spacing } from '../../theme/layout';
+import { AppMark } from './AppMark';
 
 interface LicenceRowProps {
   title: string;
@@ -51,15 +52,20 @@ export function AboutScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('account.about.title')} />}>
-      <Card background="brand">
-        <Column>
-          <Text variant="largeTitle" color="textOnBrand">
-            {t('common.appName')}
-          </Text>
-          <Text variant="caption" color="secondaryTextOnBrand">
-            {[foundationName, t('account.about.version', { version })].filter(Boolean).join(' · ')}
-          </Text>
-        </Column>
+      <Card background="brand" style={styles.introduction}>
+        <Row gap="lg">
+          <AppMark />
+          <Column isFlexible>
+            <Text variant="largeTitle" color="textOnBrand">
+              {t('common.appName')}
+            </Text>
+            <Text variant="caption" color="secondaryTextOnBrand">
+              {[foundationName, t('account.about.version', { version })]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Column>
+        </Row>
         <Text color="textOnBrand">{t('account.about.description')}</Text>
       </Card>
 
@@ -87,7 +93,7 @@ export function AboutScreen(): ReactElement {
         <Card key={licence} hasRows>
           <LicenceRow title={licence} subtitle={t('account.about.licenceText')} licence={licence} />
           <Text variant="caption" color="secondaryText" style={styles.libraryNames}>
-            {names.join('\n')}
+            {names.join(', ')}
           </Text>
         </Card>
       ))}
@@ -96,5 +102,6 @@ export function AboutScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  libraryNames: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md, lineHeight: 24 },
+  introduction: { gap: spacing.lg },
+  libraryNames: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 });

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
 import { FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
 import { createNextFieldProps, PHONE_INPUT_PROPS } from '../../components/inputProps';
@@ -35,6 +37,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       submitLabel={t('common.save')}
       onSubmit={saveDetails}
     >
+      {user && (
+        <Card>
+          <DetailRow label={t('account.fields.email')} value={user.email} />
+        </Card>
+      )}
       <DisplayNameField
         control={form.control}
         name="displayName"

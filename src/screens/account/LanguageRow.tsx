@@ -1,9 +1,12 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { ListRow, OptionRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { LANGUAGES, type Language } from '../../features/common/schemas';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -25,7 +28,12 @@ export function LanguageRow(): ReactElement {
       <ListRow
         icon={Languages}
         title={t('account.language.title')}
-        trailing={<Text color="secondaryText">{t(`account.language.${language}`)}</Text>}
+        trailing={
+          <Row gap="xs">
+            <Text color="secondaryText">{t(`account.language.${language}`)}</Text>
+            <Icon glyph={ChevronRight} color="secondaryText" size={20} />
+          </Row>
+        }
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet

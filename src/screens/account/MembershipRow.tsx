@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { buildMailUrl, buildPhoneUrl } from '../../features/common/contactUrls';
+import { formatPhone } from '../../features/orders/phone';
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
 import { useOpenLink } from '../../hooks/useOpenLink';
 
@@ -33,10 +34,20 @@ function ContactRows({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Card hasRows>
       {!!phone && (
-        <ListRow icon={Phone} title={phone} onPress={() => openContactLink(buildPhoneUrl(phone))} />
+        <ListRow
+          icon={Phone}
+          title={formatPhone(phone)}
+          trailing={null}
+          onPress={() => openContactLink(buildPhoneUrl(phone))}
+        />
       )}
       {!!email && (
-        <ListRow icon={Mail} title={email} onPress={() => openContactLink(buildMailUrl(email))} />
+        <ListRow
+          icon={Mail}
+          title={email}
+          trailing={null}
+          onPress={() => openContactLink(buildMailUrl(email))}
+        />
       )}
       <ListRow
         icon={MessageSquare}

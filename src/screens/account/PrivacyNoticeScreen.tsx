@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { QueryBanner } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { buildPrivacyNotice } from '../../features/account/privacyNotice';
 import { EMPTY_FOUNDATION_SETTINGS } from '../../features/foundation/foundationSettings';
@@ -17,16 +18,28 @@ export function PrivacyNoticeScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={notice.title} />}>
       {!foundation.data && <QueryBanner query={foundation} />}
-      {notice.sections.map(({ id, heading, paragraphs }) => (
+      {notice.sections.map(({ id, heading, paragraphs, details }) => (
         <Card key={id}>
-          <Text role="heading" variant="heading" color="brandText">
-            {heading}
-          </Text>
-          {paragraphs.map((paragraph) => (
-            <Text key={paragraph} selectable>
-              {paragraph}
+          <Column gap="md">
+            <Text role="heading" variant="heading" color="brandText">
+              {heading}
             </Text>
-          ))}
+            {paragraphs.map((paragraph) => (
+              <Text key={paragraph} selectable>
+                {paragraph}
+              </Text>
+            ))}
+            {details.map(({ label, value }) => (
+              <Column key={label}>
+                <Text variant="caption" color="secondaryText">
+                  {label}
+                </Text>
+                <Text selectable variant="bodyStrong">
+                  {value}
+                </Text>
+              </Column>
+            ))}
+          </Column>
         </Card>
       ))}
       <Text variant="caption" color="secondaryText" align="center">

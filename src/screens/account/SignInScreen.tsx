@@ -1,22 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormScreen } from '../../components/FormScreen';
 import { createLastFieldProps, createNextFieldProps } from '../../components/inputProps';
-import { ListRow } from '../../components/ListRow';
-import { SectionTitle } from '../../components/SectionTitle';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { credentialsSchema, type Credentials } from '../../features/account/registration';
 import { useFinishSignIn } from '../../hooks/account/useFinishSignIn';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { signInWithPassword } from '../../services/firebase/authentication';
+import { spacing } from '../../theme/layout';
 import { EmailField, PasswordField } from './AccountFields';
+import { AppMark } from './AppMark';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -45,30 +46,33 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       confirmsDiscard={false}
       secondaryActions={
         <>
-          <SectionTitle title={t('account.signIn.otherOptions')} />
-          <Card hasRows>
-            <ListRow
-              icon={UserPlus}
-              title={t('account.signIn.register')}
-              onPress={() => openWithEmail('Register')}
-            />
-            <ListRow
-              icon={Mail}
-              title={t('account.signIn.withCode')}
-              onPress={() => openWithEmail('RequestSignInCode')}
-            />
-            <ListRow
-              icon={KeyRound}
-              title={t('account.signIn.forgotPassword')}
-              onPress={() => openWithEmail('ResetPassword')}
-            />
-          </Card>
+          <Button
+            variant="text"
+            label={t('account.signIn.withCode')}
+            onPress={() => openWithEmail('RequestSignInCode')}
+          />
+          <Text color="secondaryText" align="center" style={styles.registerPrompt}>
+            {t('account.signIn.noAccount')}
+          </Text>
+          <Button
+            variant="secondary"
+            icon={UserPlus}
+            label={t('account.signIn.register')}
+            onPress={() => openWithEmail('Register')}
+          />
         </>
       }
     >
       {(submitForm) => (
         <>
-          <Text color="secondaryText">{t('account.signIn.introduction')}</Text>
+          <Card background="brand">
+            <Row gap="lg">
+              <AppMark />
+              <Column isFlexible>
+                <Text color="textOnBrand">{t('account.signIn.introduction')}</Text>
+              </Column>
+            </Row>
+          </Card>
           <EmailField
             control={form.control}
             name="email"
@@ -80,8 +84,24 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             autoComplete="current-password"
             {...createLastFieldProps(submitForm)}
           />
+          <Button
+            variant="text"
+            label={t('account.signIn.forgotPassword')}
+            onPress={() => openWithEmail('ResetPassword')}
+            isCompact
+            style={styles.forgotPassword}
+          />
         </>
       )}
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginVertical: -spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  registerPrompt: { marginTop: spacing.sm },
+});

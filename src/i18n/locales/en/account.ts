@@ -16,7 +16,7 @@ export const account: typeof tr.account = {
   signIn: {
     title: 'Sign in',
     introduction: 'Sign in to join readings and order books.',
-    otherOptions: 'Other options',
+    noAccount: 'New to Rahle?',
     register: 'Create an account',
     withCode: 'Use an e-mailed code',
     forgotPassword: 'I forgot my password',
@@ -24,7 +24,7 @@ export const account: typeof tr.account = {
   register: {
     title: 'New account',
     submit: 'Create account',
-    noticeSummary: 'What we process, and why',
+    noticeSummary: 'How we use your data',
     acknowledgement: 'I have read the privacy notice.',
     consent:
       'I give my explicit consent for data that may reveal my religious belief and foundation membership (group readings, reading history and orders) to be processed for these services and stored on servers abroad.',
@@ -58,7 +58,7 @@ export const account: typeof tr.account = {
   verification: {
     title: 'Verify your e-mail address',
     message: 'Open the link sent to {{email}}.',
-    check: 'I have verified it',
+    check: 'I’ve verified it',
     resend: 'Send again',
     resent: 'Verification link sent',
     verified: 'Your e-mail address is verified',
@@ -75,7 +75,7 @@ export const account: typeof tr.account = {
     sayings: 'Sayings',
     settings: 'Settings',
     notifications: 'Notifications',
-    support: 'Information and support',
+    support: 'Help and information',
     accountSection: 'Account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
@@ -88,10 +88,11 @@ export const account: typeof tr.account = {
       'Foundation members start readings. If you are a member or would like to become one, contact the foundation’s staff and give them your account’s e-mail address ({{email}}).',
     writeMessage: 'Write to the staff',
   },
-  language: { title: 'Language', system: 'Phone’s language', tr: 'Türkçe', en: 'English' },
+  language: { title: 'Language', system: 'Same as phone', tr: 'Türkçe', en: 'English' },
   feedback: {
     title: 'Feedback',
-    introduction: 'The foundation’s staff read what you write.',
+    introduction:
+      'Share a comment, a suggestion or a problem. The foundation’s staff will read it.',
     label: 'Your message',
     characterCount: '{{length}} / {{maxLength}}',
     signedInNote: 'Your name and e-mail address go with your message, so that we can reply.',
@@ -148,19 +149,19 @@ export const account: typeof tr.account = {
   inbox: {
     title: 'Feedback and reports',
     open: {
-      label: 'Waiting',
-      emptyTitle: 'Nothing is waiting',
+      label: 'Open',
+      emptyTitle: 'No open messages',
       emptyMessage: 'Users’ feedback and reported readings appear here.',
     },
     resolved: {
       label: 'Done',
-      emptyTitle: 'Nothing is marked done',
+      emptyTitle: 'No messages marked done',
       emptyMessage: 'Messages that you mark done are kept here.',
     },
     kinds: { feedback: 'Feedback', report: 'Reported reading' },
     guest: 'Guest',
     noReason: 'No reason was given.',
-    openReading: 'Open reading',
+    openReading: 'View reading',
     reply: 'Reply',
     resolve: 'Mark done',
     reopen: 'Reopen',

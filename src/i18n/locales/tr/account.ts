@@ -9,14 +9,14 @@ export const account = {
     password: 'Şifre',
     newPasswordHint: 'En az 8 karakter.',
     phone: 'Telefon',
-    phoneHint: 'Sipariş formuna kendiliğinden yazılır.',
+    phoneHint: 'Sipariş verirken yeniden yazmanız gerekmez.',
   },
   privacy,
   roles: { member: 'Vakıf üyesi', staff: 'Görevli' },
   signIn: {
     title: 'Giriş',
-    introduction: 'Hatimlere katılmak ve kitap sipariş etmek için hesabınıza girin.',
-    otherOptions: 'Diğer seçenekler',
+    introduction: 'Hatimlere katılmak ve kitap sipariş etmek için giriş yapın.',
+    noAccount: 'Hesabınız yok mu?',
     register: 'Yeni hesap oluştur',
     withCode: 'E-posta koduyla gir',
     forgotPassword: 'Şifremi unuttum',
@@ -24,7 +24,7 @@ export const account = {
   register: {
     title: 'Yeni hesap',
     submit: 'Hesap oluştur',
-    noticeSummary: 'Hangi bilgilerinizi, neden işliyoruz?',
+    noticeSummary: 'Bilgilerinizi nasıl kullanıyoruz?',
     acknowledgement: 'Aydınlatma metnini okudum.',
     consent:
       'Dinî inancımı ve vakıf üyeliğimi gösterebilecek bilgilerimin (hatim katılımı, okuma ve sipariş kayıtları) bu hizmetler için işlenmesine ve yurt dışındaki sunucularda saklanmasına açık rıza veriyorum.',
@@ -91,7 +91,8 @@ export const account = {
   language: { title: 'Dil', system: 'Telefonun dili', tr: 'Türkçe', en: 'English' },
   feedback: {
     title: 'Görüş ve öneri',
-    introduction: 'Yazdıklarınızı vakıf görevlileri okur.',
+    introduction:
+      'Görüşünüzü, önerinizi ya da karşılaştığınız bir sorunu yazın; mesajınızı vakıf görevlileri okur.',
     label: 'Mesajınız',
     characterCount: '{{length}} / {{maxLength}}',
     signedInNote:
@@ -164,7 +165,7 @@ export const account = {
     openReading: 'Hatmi aç',
     reply: 'Yanıtla',
     resolve: 'Tamamla',
-    reopen: 'Geri al',
+    reopen: 'Yeniden aç',
   },
 };
 
@@ -177,7 +178,7 @@ export const accountErrors = {
   emailInUse: 'Bu adresle bir hesap zaten var. Giriş yapın ya da şifrenizi yenileyin.',
   accountDisabled: 'Bu hesap kullanıma kapatılmış. Lütfen vakıfla iletişime geçin.',
   accountDeleted: 'Bu hesap silinmiş.',
-  noticeNotAcknowledged: 'Devam etmek için aydınlatma metnini okuyup işaretleyin.',
+  noticeNotAcknowledged: 'Aydınlatma metnini okuyup bu kutuyu işaretleyin.',
   consentRequired:
     'Hesap açmak için açık rızanız gerekiyor. Vakitleri ve kitapları hesapsız da kullanabilirsiniz.',
   signInCodeFormat: 'E-postadaki 6 haneli kodu yazın.',

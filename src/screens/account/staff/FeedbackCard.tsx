@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
-import Mail from 'lucide-react-native/icons/mail';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,14 +55,12 @@ export function FeedbackCard({
       <Row gap="sm" isWrapping style={styles.actions}>
         {readingId && (
           <ActionButton
-            icon={BookOpen}
             label={t('account.inbox.openReading')}
             onPress={() => navigation.navigate('ReadingDetail', { readingId })}
           />
         )}
         {sender && (
           <ActionButton
-            icon={Mail}
             label={t('account.inbox.reply')}
             onPress={() => openLink(buildMailUrl(sender.email))}
           />
