@@ -22,3 +22,14 @@ it.each(['tr', 'en'])('translates every iOS usage text into %s', (language) => {
 
   expect(translatedKeys).toEqual(usageKeys);
 });
+
+it('compiles every Swift file into the iOS app', () => {
+  const swiftFiles = readdirSync('ios/Rahle').filter((name) => name.endsWith('.swift'));
+
+  const compiledFiles = findAll(
+    'ios/Rahle.xcodeproj/project.pbxproj',
+    /(\w+\.swift) in Sources \*\/,/g,
+  );
+
+  expect(compiledFiles).toEqual(swiftFiles.sort());
+});
