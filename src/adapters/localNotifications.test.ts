@@ -200,6 +200,29 @@ describe('presses', () => {
     expect(listener.mock.calls).toEqual([['/times']]);
   });
 
+  it('reports a press whose event precedes the subscription', async () => {
+    const { adapter, emitForegroundEvent, EventType } = loadAdapter('ios');
+    emitForegroundEvent({ type: EventType.PRESS, detail: { notification: nativeNotification } });
+    const listener = jest.fn();
+
+    adapter.subscribeToPresses(listener);
+    await flushPromises();
+
+    expect(listener.mock.calls).toEqual([['/times']]);
+  });
+
+  it('reports a press once when it is both an event and the initial notification', async () => {
+    const { adapter, native, emitForegroundEvent, EventType } = loadAdapter('android');
+    emitForegroundEvent({ type: EventType.PRESS, detail: { notification: nativeNotification } });
+    native.getInitialNotification.mockResolvedValue({ notification: nativeNotification });
+    const listener = jest.fn();
+
+    adapter.subscribeToPresses(listener);
+    await flushPromises();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a press that brings the app out of the background', async () => {
     const { adapter, emitBackgroundEvent, EventType } = loadAdapter('android');
     const listener = jest.fn();

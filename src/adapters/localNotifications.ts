@@ -115,8 +115,11 @@ async function removeAll(types: NotificationType[]): Promise<void> {
 export function createLocalNotifications(): LocalNotifications {
   let pressListener: ((path: string) => void) | null = null;
   let lastReportedId: string | undefined;
+  // iOS reports the press that starts the app only as an event, which can precede the navigator.
+  let unreportedPress: Notification | undefined;
 
   function reportPress(notification: Notification | undefined): void {
+    unreportedPress = pressListener ? undefined : notification;
     const path = notification?.data?.path;
     if (pressListener && typeof path === 'string') {
       lastReportedId = notification?.id;
@@ -133,10 +136,11 @@ export function createLocalNotifications(): LocalNotifications {
   async function reportLaunchPress(): Promise<void> {
     const launch = await notifee.getInitialNotification();
     // Android also returns an earlier press when it recreates the activity.
-    if (launch && launch.notification.id !== lastReportedId) {
-      reportPress(launch.notification);
-    }
+    const isNewLaunch = launch && launch.notification.id !== lastReportedId;
+    reportPress(unreportedPress ?? (isNewLaunch ? launch.notification : undefined));
   }
+
+  notifee.onForegroundEvent(handleEvent);
 
   return {
     getAccess,
@@ -157,11 +161,9 @@ export function createLocalNotifications(): LocalNotifications {
     },
     subscribeToPresses(listener) {
       pressListener = listener;
-      const unsubscribe = notifee.onForegroundEvent(handleEvent);
       void reportLaunchPress();
       return () => {
         pressListener = null;
-        unsubscribe();
       };
     },
     registerBackgroundHandler(onDelivery) {
