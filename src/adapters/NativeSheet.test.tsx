@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { NativeSheet } from './NativeSheet';
 
-const mockSheet = { present: jest.fn(), dismiss: jest.fn() };
+const mockSheet = { present: jest.fn(async () => {}), dismiss: jest.fn(async () => {}) };
 
 jest.mock('@lodev09/react-native-true-sheet', () => {
   const { useImperativeHandle } = jest.requireActual('react');
@@ -52,4 +52,20 @@ it('does not report a dismissal that the caller asked for', () => {
   emitDismissEvent();
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('dismisses a sheet that unmounts while it is open', () => {
+  render(createSheet(true));
+
+  screen.unmount();
+
+  expect(mockSheet.dismiss).toHaveBeenCalledTimes(1);
+});
+
+it('does not dismiss a sheet that unmounts while it is closed', () => {
+  render(createSheet(false));
+
+  screen.unmount();
+
+  expect(mockSheet.dismiss).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { NativeSheetProps } from '../services/nativeComponents';
 import { radii } from '../theme/layout';
@@ -24,6 +24,19 @@ export function NativeSheet({
       void (isOpen ? sheet.current?.present() : sheet.current?.dismiss());
     }
   }, [isOpen]);
+
+  // On iOS, a sheet that unmounts while presented stays on screen and takes no touches. This is a
+  // layout effect because `dismiss` needs the native view's tag, which a passive one has lost.
+  useLayoutEffect(() => {
+    const mountedSheet = sheet.current;
+    return () => {
+      if (isPresented.current) {
+        isPresented.current = false;
+        // Android rejects once it has dropped the view, which also dismisses it.
+        mountedSheet?.dismiss().catch(() => undefined);
+      }
+    };
+  }, []);
 
   function handleDismiss(): void {
     if (isPresented.current) {
