@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { shareDialog } from './shareDialog';
 
@@ -24,4 +25,16 @@ it('rejects when the dialog cannot open', async () => {
   Share.open.mockRejectedValue(new Error('not_available'));
 
   await expect(shareDialog.shareText('content')).rejects.toThrow('not_available');
+});
+
+it.each([
+  ['android', 'rahle'],
+  ['ios', 'rahle.png'],
+])('on %s names the image %s, so that it has one extension', async (platform, expectedName) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  Share.open.mockResolvedValue({ success: true });
+
+  await shareDialog.sharePngImage('data:image/png;base64,AAAA');
+
+  expect(Share.open.mock.lastCall[0].filename).toBe(expectedName);
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { ShareDialog } from '../services/device';
 
@@ -10,7 +11,8 @@ export const shareDialog: ShareDialog = {
     await Share.open({
       url: uri,
       type: 'image/png',
-      filename: 'rahle.png',
+      // The library appends the extension on Android only.
+      filename: Platform.OS === 'android' ? 'rahle' : 'rahle.png',
       useInternalStorage: true,
       failOnCancel: false,
     });
