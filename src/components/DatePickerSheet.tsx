@@ -34,7 +34,9 @@ export function DatePickerSheet({
   const { isDark } = useTheme();
   const language = useLanguage();
   const [pickedValue, setPickedValue] = useState<Date | null>(null);
-  const value = pickedValue ?? initialValue;
+  // The native pickers show `minimumDate` for an earlier value, and report no change.
+  const startValue = minimumDate && initialValue < minimumDate ? minimumDate : initialValue;
+  const value = pickedValue ?? startValue;
 
   function closeSheet(): void {
     setPickedValue(null);
