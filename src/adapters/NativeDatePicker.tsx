@@ -20,7 +20,7 @@ export function NativeDatePicker({
       locale={locale}
       is24hourSource="locale"
       theme={isDark ? 'dark' : 'light'}
-      aria-label={label}
+      accessibilityLabel={label}
     />
   );
 }

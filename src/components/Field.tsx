@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { radii, spacing } from '../theme/layout';
 import { Column } from './Stack';
@@ -11,13 +12,13 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   if (!error && !hint) {
     return null;
   }
   return (
     <Text
       role={error ? 'alert' : undefined}
-      aria-live="polite"
       variant="caption"
       color={error ? 'error' : 'secondaryText'}
       style={styles.caption}

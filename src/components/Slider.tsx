@@ -35,7 +35,8 @@ export function Slider({
 
   return (
     <NativeSlider
-      aria-label={label}
+      // Only React Native's own components translate `aria-label`.
+      accessibilityLabel={label}
       value={fraction}
       onSlidingStart={() => {
         isSliding.current = true;

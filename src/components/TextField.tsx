@@ -32,6 +32,7 @@ export function TextField({
     <Field label={label} error={error} hint={hint} isFocused={isFocused}>
       <TextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         secureTextEntry={isPassword && !isRevealed}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.brandText}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,10 +13,15 @@ interface TouchableProps extends PressableProps {
 }
 
 /** The base of everything that can be tapped: a button that shows that it is pressed. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />
