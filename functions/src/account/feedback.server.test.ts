@@ -64,6 +64,29 @@ it('stores a repeated request once', async () => {
   expect(await readFeedback()).toHaveLength(1);
 });
 
+it('stores the text that the sender changed before a repeat', async () => {
+  const client = createGuestClient();
+  const feedback = buildFeedback();
+  await callFunction(client, submitFeedbackContract, feedback);
+
+  await callFunction(client, submitFeedbackContract, { ...feedback, text: 'Düzeltilmiş metin' });
+
+  expect(await readFeedback()).toMatchObject([{ text: 'Düzeltilmiş metin' }]);
+});
+
+it('keeps a user’s text when another caller repeats its id', async () => {
+  const { client } = await createTestUser();
+  const feedback = buildFeedback();
+  await callFunction(client, submitFeedbackContract, feedback);
+
+  await callFunction(createGuestClient(), submitFeedbackContract, {
+    ...feedback,
+    text: 'Başkasının metni',
+  });
+
+  expect(await readFeedback()).toMatchObject([{ text: feedback.text }]);
+});
+
 it('stores a report that gives no reason', async () => {
   const readingId = await storeReading();
 

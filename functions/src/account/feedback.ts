@@ -21,7 +21,10 @@ interface FeedbackOrigin {
   ipAddress: string | undefined;
 }
 
-/** Stores feedback or a report. A caller without a live profile counts as a guest. */
+/**
+ * Stores feedback or a report. A caller without a live profile counts as a guest. The sender's
+ * repeat replaces the text, which they may have changed after a timeout.
+ */
 export async function storeFeedback(
   input: z.output<typeof submitFeedbackContract.input>,
   { userId, ipAddress }: FeedbackOrigin,
@@ -34,17 +37,19 @@ export async function storeFeedback(
   const reference = firestore.doc(`feedback/${input.id}`);
 
   await firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).exists) {
-      return;
-    }
+    const stored = await transaction.get(reference);
     const snapshot = userId ? await transaction.get(firestore.doc(`users/${userId}`)) : null;
     const profile = snapshot?.exists && snapshot.get('status') !== 'deleted' ? snapshot : null;
-    await consumeRateLimit(transaction, FEEDBACK_RATE_LIMIT, profile?.id ?? `${ipAddress}`, now);
-    transaction.create(reference, {
+    const senderId = profile?.id ?? null;
+    if (stored.exists && (stored.get('text') === input.text || stored.get('userId') !== senderId)) {
+      return;
+    }
+    await consumeRateLimit(transaction, FEEDBACK_RATE_LIMIT, senderId ?? `${ipAddress}`, now);
+    transaction.set(reference, {
       kind: input.kind,
       text: input.text,
       readingId,
-      userId: profile?.id ?? null,
+      userId: senderId,
       sender: profile && { displayName: profile.get('displayName'), email: profile.get('email') },
       isResolved: false,
       createdAt: FieldValue.serverTimestamp(),
