@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isServerOutage } from '../../features/common/appError';
 import { getCitySyncAction } from '../../features/prayerTimes/citySync';
 import { getCityContract } from '../../features/prayerTimes/prayerTimesContracts';
 import { callFunction } from '../../services/firebase/callFunction';
@@ -34,7 +35,7 @@ async function syncProfileCity(firebase: FirebaseClient, onDownload: () => void)
   }
 }
 
-/** Keeps the device's city and the profile's in step. What fails is tried again at next start. */
+/** Keeps the device's city and the profile's in step. */
 export function useProfileCitySync(): void {
   const { firebase } = useServices();
   const user = useCurrentUser();
@@ -45,7 +46,7 @@ export function useProfileCitySync(): void {
     mutationFn: () => syncProfileCity(firebase, promptForNotifications),
     // Runs one at a time, so that two quick choices reach the profile in order.
     scope: { id: 'profileCity' },
-    retry: 2,
+    retry: (_failureCount, error) => isServerOutage(error),
   });
   useEffect(() => {
     if (isOnline) {
