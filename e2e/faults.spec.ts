@@ -1,8 +1,8 @@
-import { readProfile } from '../dev/testing/accountFixtures';
+import { readProfile, waitForSignInCode } from '../dev/testing/accountFixtures';
+import { createTestUser } from '../dev/testing/testUsers';
 import { testLogins } from '../dev/testLogins';
 import { getTranslator } from '../src/i18n/locales/translate';
 import { getMiniPlayer, getRecordingCard } from './support/audio';
-import { getVisibleText } from './support/checkout';
 import {
   CALL_CASES,
   SCREEN_CASES,
@@ -23,9 +23,10 @@ import {
 } from './support/faults';
 import { expect, test } from './support/fixtures';
 import { getBookButton } from './support/library';
+import { getField, getVisibleText } from './support/locators';
 
 const t = getTranslator('tr');
-const { user } = testLogins;
+const { user, member } = testLogins;
 
 test.describe('during an outage, a screen offers a retry, and loads after it', () => {
   for (const [name, screen] of Object.entries(SCREEN_CASES)) {
@@ -110,6 +111,25 @@ for (const fault of FAULTS) {
       await expect(getVisibleText(device, t('account.resetPassword.sentTitle'))).toBeVisible();
     });
 
+    test('a reading’s holders load at a retry', async ({ openDevice }) => {
+      const device = await openScenario(openDevice, {
+        ...SCREEN_CASES['a reading'],
+        taps: [t('common.more')],
+      });
+
+      await submitUnderFault(
+        device,
+        getControl(device, t('readings.menu.holders')),
+        fault,
+        'functions',
+      );
+      await expect(getVisibleText(device, t('errors.unreachable'))).toBeVisible();
+      await device.restoreConnections();
+      await getControl(device, t('common.retry')).click();
+
+      await expect(getVisibleText(device, member.displayName)).toBeVisible();
+    });
+
     test('a download succeeds at a second attempt', async ({ openDevice }) => {
       const device = await openScenario(openDevice, { seed: seeds.freeBook, path: '/library' });
 
@@ -127,6 +147,26 @@ for (const fault of FAULTS) {
     });
   });
 }
+
+test('a sign-in code stays usable after Auth refused the connection', async ({ openDevice }) => {
+  const { email } = await createTestUser();
+  const device = await openScenario(openDevice, {
+    login: null,
+    path: '/profile',
+    taps: [t('common.signIn'), t('account.signIn.withCode')],
+    inputs: { [t('account.fields.email')]: email },
+  });
+  await getControl(device, t('account.signInCode.send')).click();
+  await getField(device.page, t('account.signInCode.code')).fill(await waitForSignInCode(email));
+  const submitButton = getControl(device, t('common.signIn'));
+  await submitUnderFault(device, submitButton, 'refuseConnections', 'auth');
+  await getVisibleText(device, t('errors.unreachable')).waitFor();
+
+  await device.restoreConnections();
+  await submitButton.click();
+
+  await expect(getControl(device, t('account.profile.signOut'))).toBeVisible();
+});
 
 test('a stalled recording stops loading', async ({ openDevice }) => {
   const device = await openScenario(openDevice, SCREEN_CASES['the recordings']);

@@ -19,6 +19,7 @@ import { getTranslator } from '../../src/i18n/locales/translate';
 import { fillOrderForm, submitOrderForm } from './checkout';
 import { readFieldValues, type Scenario } from './faults';
 import { BOOK_ID, publishReaderBook } from './readerBooks';
+import { downloadAndRead } from './readerDriver';
 
 interface ScreenCase extends Scenario {
   /** Shown once the screen has loaded; by default `SEEDED_TEXT`. */
@@ -116,6 +117,10 @@ export const SCREEN_CASES: Record<string, ScreenCase> = {
   'the staff’s orders': { ...inStaffArea(t('staff.orders')), seed: seeds.order },
   'the staff’s inbox': { ...inStaffArea(t('staff.inbox')), seed: seeds.feedback },
   'a content list': { ...inStaffArea(t('staff.sayings.title')), seed: seeds.saying },
+  'the foundation’s form': {
+    ...inStaffArea(t('staff.foundation.title')),
+    content: t('staff.foundation.introduction'),
+  },
   'the members': { ...inStaffArea(t('staff.members')), content: member.email },
 };
 
@@ -232,6 +237,13 @@ export const TRANSACTION_CASES: Record<string, WriteCase> = {
     path: '/notifications',
     submitLabel: t('notifications.inbox.markAllRead'),
     ...expectValues('notifications', 'isRead', true),
+  },
+  'a bookmark': {
+    seed: seeds.freeBook,
+    path: '/library',
+    prepare: async (device) => (await downloadAndRead(device)).showControls(),
+    submitLabel: t('reader.bookmarks.add'),
+    ...expectValues('bookmarks', 'bookId', BOOK_ID),
   },
   'a finished section': {
     ...inSection(9),

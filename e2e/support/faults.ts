@@ -2,9 +2,9 @@ import { expect, type Locator } from '@playwright/test';
 import { adminFirestore } from '../../dev/admin';
 import { PORTS } from '../../dev/settings';
 import { testLogins, type TestLogin } from '../../dev/testLogins';
-import { getField } from './account';
 import type { Device, ServerName } from './device';
 import type { OpenDevice } from './fixtures';
+import { getField } from './locators';
 
 export const FAULTS = ['stallConnections', 'refuseConnections'] as const;
 

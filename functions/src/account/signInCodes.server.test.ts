@@ -5,9 +5,12 @@ import { createAccount } from '../../../dev/seed/accounts';
 import { readAllDocuments, waitForSignInCode } from '../../../dev/testing/accountFixtures';
 import { buildTestLogin } from '../../../dev/testing/testUsers';
 import { waitUntil } from '../../../dev/testing/waitUntil';
-import { requestSignInCodeContract } from '../../../src/features/account/signInCode';
+import {
+  redeemSignInCodeContract,
+  requestSignInCodeContract,
+} from '../../../src/features/account/signInCode';
 import { DAY_MS, MINUTE_MS } from '../../../src/features/common/dates';
-import { signInWithCode } from '../../../src/services/firebase/authentication';
+import { signInWithToken } from '../../../src/services/firebase/authentication';
 import { callFunction } from '../../../src/services/firebase/callFunction';
 import { deleteExpiredDocuments } from './deleteDocuments';
 import {
@@ -24,6 +27,11 @@ const requestCode = (email) =>
 const redeemCode = (email, code) => exchangeSignInCode(email, code, Date.now());
 const waitForRequestsHandled = () =>
   waitUntil(async () => (await adminFirestore.collection('signInCodeRequests').get()).empty);
+
+async function signInWithCode(client, emailAndCode) {
+  const { customToken } = await callFunction(client, redeemSignInCodeContract, emailAndCode);
+  await signInWithToken(client, customToken);
+}
 
 async function createLoginWithCode(overrides) {
   const login = buildTestLogin(overrides);

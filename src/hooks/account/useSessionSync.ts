@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { logStorageError } from '../../services/deviceStorage';
 import { subscribeToSession } from '../../services/firebase/session';
 import { setCurrentUser } from '../../store/sessionStore';
 import { useServices } from '../useServices';
@@ -23,7 +24,7 @@ export function useSessionSync(): void {
         predicate: (query) =>
           query.getObserversCount() === 0 || query.queryKey.includes(signedOutUserId),
       });
-      void storage.removeUserEntries(signedOutUserId);
+      storage.removeUserEntries(signedOutUserId).catch(logStorageError);
     }
   }, [userId, queryClient, storage]);
 }

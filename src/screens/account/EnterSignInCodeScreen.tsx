@@ -18,7 +18,8 @@ import { useCallable } from '../../hooks/useCallable';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { signInWithCode } from '../../services/firebase/authentication';
+import { signInWithToken } from '../../services/firebase/authentication';
+import { callFunction } from '../../services/firebase/callFunction';
 import { showToast } from '../../store/toastStore';
 
 export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>): ReactElement {
@@ -28,18 +29,16 @@ export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>)
   const language = useLanguage();
   const finishSignIn = useFinishSignIn();
   const request = useCallable(requestSignInCodeContract);
-  const isCodeRedeemed = useRef(false);
+  const redemption = useRef<{ customToken: string }>(null);
   const form = useForm({
     resolver: zodResolver(redeemSignInCodeContract.input),
     defaultValues: { email, code: '' },
   });
 
   async function signIn({ code }: { code: string }): Promise<void> {
-    // A code works once, so a retry after the profile failed to load must not redeem it again.
-    if (!isCodeRedeemed.current) {
-      await signInWithCode(firebase, { email, code });
-      isCodeRedeemed.current = true;
-    }
+    // A code works once, so a retry after a later step failed must not redeem it again.
+    redemption.current ??= await callFunction(firebase, redeemSignInCodeContract, { email, code });
+    await signInWithToken(firebase, redemption.current.customToken);
     await finishSignIn();
   }
 

@@ -9,12 +9,10 @@ import {
   type User,
 } from 'firebase/auth';
 import type { Credentials, Registration } from '../../features/account/registration';
-import { redeemSignInCodeContract } from '../../features/account/signInCode';
 import { AppError, hasErrorCode, type ErrorCode } from '../../features/common/appError';
 import type { Language } from '../../features/common/schemas';
 import { withTimeout } from '../../features/common/withTimeout';
-import { callFunction } from './callFunction';
-import { assertOnline, REQUEST_TIMEOUT_MS, type FirebaseClient } from './client';
+import { assertOnline, REQUEST_TIMEOUT_MS, waitForAuthState, type FirebaseClient } from './client';
 import { toAppError } from './errors';
 
 // With e-mail enumeration protection, Firebase sends the first code in place of the next two.
@@ -37,6 +35,7 @@ export async function sendAuthRequest<Result>(
   request: () => Promise<Result>,
 ): Promise<Result> {
   assertOnline(client);
+  await waitForAuthState(client);
   try {
     return await withTimeout(request(), REQUEST_TIMEOUT_MS);
   } catch (error) {
@@ -59,11 +58,7 @@ export async function signInWithPassword(
   await sendAuthRequest(client, () => signInWithEmailAndPassword(client.auth, email, password));
 }
 
-export async function signInWithCode(
-  client: FirebaseClient,
-  emailAndCode: { email: string; code: string },
-): Promise<void> {
-  const { customToken } = await callFunction(client, redeemSignInCodeContract, emailAndCode);
+export async function signInWithToken(client: FirebaseClient, customToken: string): Promise<void> {
   await sendAuthRequest(client, () => signInWithCustomToken(client.auth, customToken));
 }
 
