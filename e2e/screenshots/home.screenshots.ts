@@ -14,6 +14,14 @@ test('first run without a network', async ({ openDevice, capture, t }) => {
   await capture('first-run-offline');
 });
 
+test('loading', async ({ openDevice, capture }) => {
+  const device = await openDevice({ path: null, storage: createCityStorage('tr-34') });
+  await device.stallConnections();
+  await device.open();
+  await device.page.getByRole('progressbar').first().waitFor();
+  await capture('loading');
+});
+
 test('first run', async ({ openDevice, capture, t }) => {
   await runSeeds([seedSayings, seedHolyDays]);
   const { page } = await openDevice();

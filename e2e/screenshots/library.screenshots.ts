@@ -102,6 +102,11 @@ test('the list without books', async ({ openDevice, capture, t }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('loading');
 
+  await device.open('/books/making-of-a-book');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('detail-loading');
+  await device.open('/library');
+
   await device.goOffline();
   await expect(page.getByText(t('common.noConnection'))).toBeVisible();
   await capture('no-connection');

@@ -57,6 +57,10 @@ test('participant', async ({ openDevice, t, capture }) => {
   await capture('section-taken');
   await getSheetButton(device, t('common.close')).click();
 
+  await getCell(device, 1).click();
+  await capture('section-finished');
+  await getSheetButton(device, t('common.cancel')).click();
+
   await getCell(device, 7).click();
   await capture('section-own');
   await getSheetButton(device, t('readings.section.release')).click();
@@ -67,6 +71,10 @@ test('participant', async ({ openDevice, t, capture }) => {
   await device.restart();
   await expect(device.page.getByText(t('common.offline')).first()).toBeVisible();
   await capture('detail-offline');
+
+  await getCell(device, 14).click();
+  await capture('section-offline');
+  await getSheetButton(device, t('common.cancel')).click();
 
   await pressInReadingMenu(device, t('readings.menu.report'));
   await capture('report');
@@ -143,6 +151,14 @@ test('closed, erased and missing readings', async ({ openDevice, t, capture }) =
   const device = await openDevice({ user: staff, path: `/readings/${readingId}` });
   await expect(getCell(device, 1)).toBeVisible();
   await capture('detail-closed-erased');
+
+  await pressInReadingMenu(device, t('readings.menu.remove'));
+  await capture('menu-remove');
+  await getSheetButton(device, t('common.cancel')).click();
+
+  await pressInReadingMenu(device, t('readings.menu.holders'));
+  await expect(device.page.getByText(t('readings.holders.emptyTitle'))).toBeVisible();
+  await capture('holders-empty');
 
   await device.open('/readings/missing');
   await expect(device.page.getByText(t('readings.detail.notFoundTitle'))).toBeVisible();

@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { spacing } from '../theme/layout';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -104,7 +105,12 @@ export function FormScreen<Values extends FieldValues, Output>({
       <Column gap="lg">
         {typeof children === 'function' ? children(submitForm) : children}
         {errors.root && <Banner tone="error" message={errors.root.message} />}
-        <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+        <Button
+          label={submitLabel}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+          style={styles.submit}
+        />
       </Column>
       {secondaryActions}
       {confirmsDiscard && (
@@ -116,3 +122,5 @@ export function FormScreen<Values extends FieldValues, Output>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ submit: { marginTop: spacing.sm } });

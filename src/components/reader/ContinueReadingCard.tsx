@@ -29,13 +29,15 @@ function BookProgressCard({ bookId }: { bookId: string }): ReactElement | null {
     <Card onPress={() => navigation.navigate('Reader', { bookId })}>
       <Row gap="lg">
         <BookCover book={book} width={COVER_WIDTH} />
-        <Column isFlexible gap="xs">
-          <Text variant="caption" color="secondaryText">
-            {t('reader.continueReading')}
-          </Text>
-          <Text variant="heading" numberOfLines={2}>
-            {book.title}
-          </Text>
+        <Column isFlexible gap="sm">
+          <Column>
+            <Text variant="caption" color="secondaryText">
+              {t('reader.continueReading')}
+            </Text>
+            <Text variant="heading" numberOfLines={2}>
+              {book.title}
+            </Text>
+          </Column>
           <BookProgress kind="reading" fraction={fraction} />
         </Column>
       </Row>

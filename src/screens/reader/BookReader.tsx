@@ -10,6 +10,7 @@ import { START_LOCATION } from '../../features/reader/position';
 import { isEndPage } from '../../features/reader/visiblePage';
 import { useBookmarks } from '../../hooks/reader/useBookmarks';
 import { usePageBookmark } from '../../hooks/reader/usePageBookmark';
+import { useReaderAppearance } from '../../hooks/reader/useReaderAppearance';
 import { useReaderNavigation } from '../../hooks/reader/useReaderNavigation';
 import { useServices } from '../../hooks/useServices';
 import type { OpenedBook } from '../../services/openBook';
@@ -34,6 +35,7 @@ interface BookReaderProps {
 /** The page between its header and footer. The controls lie over it, so that it never resizes. */
 export function BookReader({ book, userId, onError }: BookReaderProps): ReactElement {
   const { ReaderWebView } = useServices();
+  const { theme } = useReaderAppearance();
   const insets = useSafeAreaInsets();
   // A book that has not been started opens with its controls, so that the user learns of them.
   const [hasControls, setHasControls] = useState(!book.startProgress);
@@ -53,6 +55,7 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
   const { manifest } = book;
   const isPageShown = useStore(pageStore, (page) => page !== null);
   const isAtEnd = useStore(pageStore, (page) => page !== null && isEndPage(manifest, page));
+  const hasNotice = isPageShown && Boolean(pageBookmark.error ?? offer);
 
   function hideControls(): void {
     setHasControls(false);
@@ -90,17 +93,25 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
       />
 
       <View style={styles.controls}>
-        <View style={[styles.notices, !hasControls && { marginBottom: insets.bottom }]}>
-          <ErrorBanner error={pageBookmark.error} />
-          {offer && isPageShown && (
-            <OfferBanner
-              manifest={manifest}
-              offer={offer}
-              onAccept={navigation.acceptOffer}
-              onDecline={navigation.declineOffer}
-            />
-          )}
-        </View>
+        {hasNotice && (
+          <View
+            style={[
+              styles.notices,
+              { backgroundColor: theme.pageColor },
+              !hasControls && { marginBottom: insets.bottom },
+            ]}
+          >
+            <ErrorBanner error={pageBookmark.error} />
+            {offer && (
+              <OfferBanner
+                manifest={manifest}
+                offer={offer}
+                onAccept={navigation.acceptOffer}
+                onDecline={navigation.declineOffer}
+              />
+            )}
+          </View>
+        )}
         {hasControls && isPageShown && (
           <ControlPanel
             manifest={manifest}
@@ -148,7 +159,6 @@ const styles = StyleSheet.create({
   notices: {
     gap: spacing.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: spacing.md,
-    pointerEvents: 'box-none',
+    paddingVertical: spacing.md,
   },
 });

@@ -21,6 +21,7 @@ interface BookmarkListProps {
   bookmarks: QueryState<LocatedBookmark[]>;
   userId: string | null;
   onSelect: (location: BookLocation) => void;
+  onClose: () => void;
 }
 
 export function BookmarkList({
@@ -28,6 +29,7 @@ export function BookmarkList({
   bookmarks,
   userId,
   onSelect,
+  onClose,
 }: BookmarkListProps): ReactElement {
   const { t } = useTranslation();
   const deletion = useDeleteBookmark(userId);
@@ -41,6 +43,7 @@ export function BookmarkList({
           icon={Bookmark}
           title={t('reader.bookmarks.emptyTitle')}
           message={t('reader.bookmarks.emptyMessage')}
+          action={{ label: t('reader.bookmarks.emptyAction'), onPress: onClose }}
         />
       }
       renderItem={({ bookmark, location }) => (

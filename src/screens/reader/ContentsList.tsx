@@ -13,6 +13,7 @@ import { findContentsEntry } from '../../features/reader/position';
 import { useVisibleLocation, type PageStore } from '../../hooks/reader/useVisibleLocation';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, SCREEN_MARGIN, spacing } from '../../theme/layout';
+import { fonts } from '../../theme/typography';
 import { BookText } from './BookText';
 import { PercentLabel } from './LocationLabel';
 
@@ -48,7 +49,7 @@ export function ContentsList({ manifest, pageStore, onSelect }: ContentsListProp
         style={[styles.row, rowStyle]}
       >
         <Column isFlexible>
-          <BookText text={title} numberOfLines={3} />
+          <BookText text={title} numberOfLines={3} style={depth === 0 && styles.chapter} />
           {isCurrent && (
             <Text variant="captionStrong" color="brandText">
               {t('reader.contents.current')}
@@ -83,6 +84,7 @@ export function ContentsList({ manifest, pageStore, onSelect }: ContentsListProp
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.md },
+  chapter: { fontFamily: fonts.serifStrong },
   row: {
     minHeight: 54,
     flexDirection: 'row',

@@ -48,6 +48,7 @@ export function ContentsPanel({
           bookmarks={bookmarks}
           userId={userId}
           onSelect={onSelect}
+          onClose={onClose}
         />
       )}
     </ReaderPanel>

@@ -49,7 +49,7 @@ function MissingDownload({ bookId }: { bookId: string }): ReactElement {
   const { t } = useTranslation();
   const isStarted = useReadingProgress(bookId) !== null;
   return (
-    <Screen header={<ScreenHeader title={t('common.tabs.Library')} />}>
+    <Screen header={<ScreenHeader title={t('library.detailTitle')} />}>
       {isStarted && <Banner tone="brand" message={t('reader.notDownloaded')} />}
       <BookDownloadPrompt bookId={bookId} />
     </Screen>

@@ -22,7 +22,7 @@ import { useSayings } from '../../hooks/sayings/useSayings';
 import type { ScreenProps } from '../../navigation/routes';
 import { FacetChip } from './FacetChip';
 
-export function SayingsScreen({ route, navigation }: ScreenProps<'Sayings'>): ReactElement {
+export function SayingsScreen({ route }: ScreenProps<'Sayings'>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const runSignedIn = useSignedInAction();
@@ -52,7 +52,7 @@ export function SayingsScreen({ route, navigation }: ScreenProps<'Sayings'>): Re
           icon={Quote}
           title={t('sayings.emptyTitle')}
           message={t('sayings.emptyMessage')}
-          action={{ label: t('common.back'), onPress: navigation.goBack }}
+          action={{ label: t('common.refresh'), onPress: sayings.refetch }}
         />
       );
     }

@@ -3,7 +3,7 @@ import type * as tr from '../tr/audio';
 export const audio: typeof tr.audio = {
   emptyTitle: 'No recordings yet',
   emptyMessage: 'The foundation’s recordings will appear here as they are added.',
-  browseBooks: 'Browse the books',
+  browseBooks: 'Browse books',
   play: 'Play',
   pause: 'Pause',
   replay: 'Play from the start',
@@ -22,5 +22,5 @@ export const audio: typeof tr.audio = {
 
 export const audioErrors: typeof tr.audioErrors = {
   playbackFailed:
-    'The recording could not be played. The connection was lost, or its file is missing.',
+    'The recording could not be played. Your connection may have dropped, or it may have been removed.',
 };

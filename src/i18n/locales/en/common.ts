@@ -9,6 +9,7 @@ export const common: typeof tr.common = {
   save: 'Save',
   saved: 'Saved',
   share: 'Share',
+  refresh: 'Refresh',
   retry: 'Try again',
   search: 'Search',
   clear: 'Clear',

@@ -1,6 +1,6 @@
 export const audio = {
-  emptyTitle: 'Henüz sesli kayıt yok',
-  emptyMessage: 'Vakfın ses kayıtları eklendikçe burada görünecek.',
+  emptyTitle: 'Henüz ses kaydı yok',
+  emptyMessage: 'Vakfın ses kayıtları eklendikçe burada görünür.',
   browseBooks: 'Kitaplara göz at',
   play: 'Dinle',
   pause: 'Duraklat',
@@ -19,5 +19,5 @@ export const audio = {
 };
 
 export const audioErrors = {
-  playbackFailed: 'Kayıt açılamadı. Bağlantı kesilmiş ya da dosya sunucudan kaldırılmış olabilir.',
+  playbackFailed: 'Kayıt açılamadı. Bağlantınız kesilmiş ya da kayıt kaldırılmış olabilir.',
 };

@@ -7,6 +7,7 @@ export const common = {
   save: 'Kaydet',
   saved: 'Kaydedildi',
   share: 'Paylaş',
+  refresh: 'Yenile',
   retry: 'Yeniden dene',
   search: 'Ara',
   clear: 'Temizle',

@@ -9,8 +9,8 @@ export const reader = {
   returnTo: 'Geri dön · %{{percent}}',
   note: 'Dipnot',
   numberedNote: 'Dipnot {{number}}',
-  continueReading: 'Kaldığınız yerden devam edin',
-  notDownloaded: 'Bu kitap bu cihazda yok. İndirdiğinizde kaldığınız yerden açılır.',
+  continueReading: 'Okumaya devam edin',
+  notDownloaded: 'Kitap bu cihazda yok. İndirdiğinizde kaldığınız yerden açılır.',
   contents: {
     title: 'İçindekiler',
     emptyTitle: 'İçindekiler listesi yok',
@@ -24,6 +24,7 @@ export const reader = {
     onPage: 'Bu sayfada yer imi var',
     emptyTitle: 'Henüz yer imi yok',
     emptyMessage: 'Dönmek istediğiniz sayfada, üstteki yer imi simgesine dokunun.',
+    emptyAction: 'Kitaba dön',
   },
   search: {
     title: 'Kitapta ara',
@@ -40,8 +41,8 @@ export const reader = {
     textSizes: { small: 'Küçük', medium: 'Orta', large: 'Büyük' },
   },
   offer: {
-    otherDevice: 'Başka bir cihazda şurada kaldınız: {{position}}',
-    guest: 'Giriş yapmadan önce şurada kalmıştınız: {{position}}',
+    otherDevice: 'Diğer cihazınızda kaldığınız yer: {{position}}',
+    guest: 'Giriş yapmadan önce kaldığınız yer: {{position}}',
     accept: 'Oraya git',
     decline: 'Burada kal',
   },
@@ -53,5 +54,5 @@ export const reader = {
 };
 
 export const readerErrors = {
-  tooManyBookmarks: 'Bir kitaba en çok {{max}} yer imi ekleyebilirsiniz. Önce birini kaldırın.',
+  tooManyBookmarks: 'Bir kitaba en fazla {{max}} yer imi ekleyebilirsiniz. Önce birini kaldırın.',
 };
