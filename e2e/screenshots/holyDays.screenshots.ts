@@ -26,3 +26,11 @@ test('holy days', async ({ openDevice, t, capture }) => {
   await expect(berat).toBeVisible();
   await capture('offline');
 });
+
+test('loading', async ({ openDevice, capture }) => {
+  const device = await openDevice({ path: null });
+  await device.stallConnections(['firestore']);
+  await device.open('/holy-days');
+  await expect(device.page.getByRole('progressbar')).toBeVisible();
+  await capture('loading');
+});

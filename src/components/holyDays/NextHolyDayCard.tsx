@@ -4,5 +4,5 @@ import { HolyDayCard } from './HolyDayCard';
 
 export function NextHolyDayCard(): ReactElement | null {
   const holyDay = useUpcomingHolyDays().data?.[0];
-  return holyDay ? <HolyDayCard holyDay={holyDay} isCompact /> : null;
+  return holyDay ? <HolyDayCard holyDay={holyDay} variant="compact" /> : null;
 }

@@ -10,6 +10,7 @@ import { useCity } from '../../hooks/prayerTimes/useCity';
 import { useNextPrayer } from '../../hooks/prayerTimes/useNextPrayer';
 import { usePrayerDaysTopUp } from '../../hooks/prayerTimes/usePrayerDaysTopUp';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLanguage } from '../../hooks/useLanguage';
 import { radii, spacing } from '../../theme/layout';
 import { Card } from '../Card';
@@ -50,6 +51,7 @@ export function NextPrayerCard(): ReactElement {
   const navigation = useNavigation();
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
+  const isNarrowScreen = useIsNarrowScreen();
   const city = useCity();
   const nextPrayer = useNextPrayer();
   const { error } = usePrayerDaysTopUp();
@@ -77,6 +79,7 @@ export function NextPrayerCard(): ReactElement {
       </SkeletonGroup>
     );
   }
+  const time = nextPrayer.day.times[nextPrayer.name];
   return (
     <Card background="brand" onPress={openTimes} style={styles.card}>
       <Row justify="space-between" isWrapping style={styles.line}>
@@ -92,8 +95,9 @@ export function NextPrayerCard(): ReactElement {
       </Row>
       <Row align="baseline" justify="space-between" isWrapping style={styles.line}>
         <Countdown instant={nextPrayer.instant} />
-        <Text variant="figure" color="textOnBrand">
-          {nextPrayer.day.times[nextPrayer.name]}
+        {/* On a narrow screen the time wraps below the countdown, where it needs a label. */}
+        <Text variant={isNarrowScreen ? 'bodyStrong' : 'figure'} color="textOnBrand">
+          {isNarrowScreen ? t('prayerTimes.atTime', { time }) : time}
         </Text>
       </Row>
     </Card>

@@ -16,5 +16,9 @@ export function useTodayLabel(): string {
     ? parseHijriDate(currentDay.hijriDate)
     : getHijriDate(date);
   const gregorianLabel = formatDate(date, 'dayMonthWeekday', language);
-  return hijriDate ? `${gregorianLabel} · ${formatHijriDate(hijriDate, language)}` : gregorianLabel;
+  if (!hijriDate) {
+    return gregorianLabel;
+  }
+  // No-break spaces make a label that is too long wrap between the two dates.
+  return `${gregorianLabel} · ${formatHijriDate(hijriDate, language).replaceAll(' ', '\u00a0')}`;
 }

@@ -25,7 +25,10 @@ export function HolyDaysScreen(): ReactElement {
         renderItem={(holyDay) => (
           <Column gap="sm">
             {isFirstOfYear(holyDay) && <SectionTitle title={String(holyDay.year)} />}
-            <HolyDayCard holyDay={holyDay} />
+            <HolyDayCard
+              holyDay={holyDay}
+              variant={holyDay === holyDays.data?.[0] ? 'featured' : 'plain'}
+            />
           </Column>
         )}
         emptyState={
@@ -33,7 +36,7 @@ export function HolyDaysScreen(): ReactElement {
             icon={CalendarHeart}
             title={t('holyDays.emptyTitle')}
             message={t('holyDays.emptyMessage')}
-            action={{ label: t('common.retry'), onPress: holyDays.refetch }}
+            action={{ label: t('common.refresh'), onPress: holyDays.refetch }}
           />
         }
       />

@@ -9,11 +9,10 @@ import {
   type PrayerName,
 } from '../../features/prayerTimes/prayerDay';
 import { useFormatDate } from '../../hooks/useFormatDate';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme/layout';
 import { ROW_INSET } from './DayTable';
 
-// Below this width, at the normal text size, the six times take two lines of three.
-const MIN_ONE_LINE_WIDTH = 360;
 const DAY_COLUMN_WIDTH = 40;
 
 interface MonthColumnsProps {
@@ -22,8 +21,9 @@ interface MonthColumnsProps {
 }
 
 function MonthColumns({ dayCell, renderCell }: MonthColumnsProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cellStyle = width / fontScale < MIN_ONE_LINE_WIDTH ? styles.wideCell : styles.cell;
+  const { fontScale } = useWindowDimensions();
+  // On a narrow screen, the six times take two lines of three.
+  const cellStyle = useIsNarrowScreen() ? styles.wideCell : styles.cell;
   return (
     <Row>
       <Column align="center" style={{ width: DAY_COLUMN_WIDTH * fontScale }}>

@@ -16,12 +16,13 @@ export const prayerTimes = {
     night: 'Yatsı vaktine',
     iftar: 'İftar vaktine',
   },
+  atTime: 'Saat {{time}}',
   current: 'Şimdi',
   today: 'Bugün',
   tomorrow: 'Yarın',
   changeCity: '{{date}}, {{city}}, şehri değiştir',
   noCityTitle: 'Şehrinizi seçin',
-  noCityMessage: 'Namaz vakitlerini Diyanet’in yöntemiyle, şehrinize göre gösterelim.',
+  noCityMessage: 'Namaz vakitleri şehrinize göre, Diyanet’in yöntemiyle hesaplanır.',
   chooseCity: 'Şehir seç',
   useMyLocation: 'Konumumu kullan',
   locationNote: 'Konumunuz saklanmaz; yalnızca en yakın şehir kaydedilir.',
@@ -30,11 +31,11 @@ export const prayerTimes = {
     'Bugünün vakitleri telefonunuzda kayıtlı değil. İnternete bağlanıp yeniden deneyin.',
   cityPicker: {
     title: 'Şehir seçin',
-    search: 'İl, ilçe ya da şehir arayın',
+    search: 'Şehir ya da ilçe ara',
     provinces: 'İller',
     currentCity: 'Seçili şehir',
     searchUnavailable: 'İlçeler ve yurt dışındaki şehirler için internet bağlantısı gerekiyor.',
-    credit: 'Yurt dışı şehirler: GeoNames, CC BY 4.0',
+    credit: 'Yurt dışındaki şehirler: GeoNames, CC BY 4.0',
   },
   table: {
     title: 'Aylık vakitler',
@@ -65,9 +66,8 @@ export const prayerTimes = {
 
 export const prayerTimesErrors = {
   locationDenied: 'Konum izni verilmediği için şehrinizi bulamadık. Aşağıdan seçebilirsiniz.',
-  locationOff:
-    'Telefonunuzun konumu kapalı olduğu için şehrinizi bulamadık. Aşağıdan seçebilirsiniz.',
+  locationOff: 'Konum servisi kapalı olduğu için şehrinizi bulamadık. Aşağıdan seçebilirsiniz.',
   locationUnavailable: 'Konumunuz şu anda alınamadı. Şehrinizi aşağıdan seçebilirsiniz.',
-  noNearbyCity: 'Yakınınızda listemizde olan bir şehir yok. Şehrinizi aşağıdan seçebilirsiniz.',
+  noNearbyCity: 'Konumunuza yakın bir şehir bulamadık. Şehrinizi aşağıdan seçebilirsiniz.',
   shareCardFailed: 'Kart paylaşılamadı. Lütfen yeniden deneyin.',
 };
