@@ -48,19 +48,26 @@ async function createDevice(secondVersionBody?: string) {
     'https://media.example/v1.json': createBookJson('Birinci'),
     ...(secondVersionBody !== undefined && { 'https://media.example/v2.json': secondVersionBody }),
   });
-  const storage = new DeviceStorage(createMemoryStorage());
+  const keyValueStorage = createMemoryStorage();
+  const storage = new DeviceStorage(keyValueStorage);
   const services = {
     storage,
     fileStore,
     mediaStore: createMediaStore('https://media.example', fileStore),
   };
-  const download = (
+  const downloadVersion = (
     version: number,
     signal = new AbortController().signal,
     onProgress = () => {},
   ) => downloadBook(services, createBook(version), { signal, onProgress });
-  await download(1);
-  return { services, fileStore, download, getDownload: () => storage.read(DOWNLOADS_ENTRY)![0]! };
+  await downloadVersion(1);
+  return {
+    services,
+    fileStore,
+    keyValueStorage,
+    downloadVersion,
+    getDownload: () => storage.read(DOWNLOADS_ENTRY)![0]!,
+  };
 }
 
 describe('downloadBook', () => {
@@ -85,9 +92,11 @@ describe('downloadBook', () => {
   });
 
   it('replaces the old version and removes its files', async () => {
-    const { fileStore, download, getDownload } = await createDevice(createBookJson('İkinci'));
+    const { fileStore, downloadVersion, getDownload } = await createDevice(
+      createBookJson('İkinci'),
+    );
 
-    await download(2);
+    await downloadVersion(2);
 
     expect((await readChapter(fileStore, getDownload(), 0)).text).toBe('İkinci');
     expect(await fileStore.listDirectory('books/pen')).toHaveLength(1);
@@ -107,17 +116,29 @@ describe('downloadBook', () => {
     ],
     ['has a later format', JSON.stringify({ formatVersion: 2 }), 'bookFormatTooNew'],
   ])('leaves version 1 untouched when version 2 %s', async (_case, body, code) => {
-    const { fileStore, download, getDownload } = await createDevice(body);
+    const { fileStore, downloadVersion, getDownload } = await createDevice(body);
     const filesBefore = new Map(fileStore.files);
 
-    await expect(download(2)).rejects.toMatchObject({ code });
+    await expect(downloadVersion(2)).rejects.toMatchObject({ code });
+
+    expect(getDownload().version).toBe(1);
+    expect(fileStore.files).toEqual(filesBefore);
+  });
+
+  it('leaves version 1 untouched when the list of downloads cannot be saved', async () => {
+    const { fileStore, keyValueStorage, downloadVersion, getDownload } =
+      await createDevice(secondVersion);
+    const filesBefore = new Map(fileStore.files);
+    jest.spyOn(keyValueStorage, 'setItem').mockRejectedValue(new Error('the disk is full'));
+
+    await expect(downloadVersion(2)).rejects.toMatchObject({ code: 'downloadNotSaved' });
 
     expect(getDownload().version).toBe(1);
     expect(fileStore.files).toEqual(filesBefore);
   });
 
   it('leaves version 1 untouched when the disk fills up', async () => {
-    const { fileStore, download } = await createDevice(secondVersion);
+    const { fileStore, downloadVersion } = await createDevice(secondVersion);
     const filesBefore = new Map(fileStore.files);
     const { writeText } = fileStore;
     fileStore.writeText = jest
@@ -125,25 +146,25 @@ describe('downloadBook', () => {
       .mockImplementationOnce(writeText)
       .mockRejectedValue(new Error('ENOSPC'));
 
-    await expect(download(2)).rejects.toMatchObject({ code: 'downloadNotSaved' });
+    await expect(downloadVersion(2)).rejects.toMatchObject({ code: 'downloadNotSaved' });
 
     expect(fileStore.files).toEqual(filesBefore);
   });
 
   it('keeps version 1 when cancelled after the last byte has arrived', async () => {
-    const { download, getDownload } = await createDevice(secondVersion);
+    const { downloadVersion, getDownload } = await createDevice(secondVersion);
     const controller = new AbortController();
 
-    await download(2, controller.signal, () => controller.abort());
+    await downloadVersion(2, controller.signal, () => controller.abort());
 
     expect(getDownload().version).toBe(1);
   });
 
   it('removes what a download interrupted by closing the app has left', async () => {
-    const { fileStore, download } = await createDevice(secondVersion);
+    const { fileStore, downloadVersion } = await createDevice(secondVersion);
     await fileStore.writeText('books/pen/2-1.json', '{"formatVer');
 
-    await download(2);
+    await downloadVersion(2);
 
     expect(fileStore.files.has('books/pen/2-1.json')).toBe(false);
   });

@@ -30,6 +30,18 @@ function listOtherDownloads(storage: DeviceStorage, bookId: string): Download[] 
   return (storage.read(DOWNLOADS_ENTRY) ?? []).filter((download) => download.bookId !== bookId);
 }
 
+/** A failed write has already changed the list in memory, which must agree with the disk. */
+async function recordDownload(storage: DeviceStorage, download: Download): Promise<void> {
+  const previousDownloads = storage.read(DOWNLOADS_ENTRY) ?? [];
+  const otherDownloads = listOtherDownloads(storage, download.bookId);
+  try {
+    await storage.write(DOWNLOADS_ENTRY, [download, ...otherDownloads]);
+  } catch (error) {
+    await storage.write(DOWNLOADS_ENTRY, previousDownloads);
+    throw error;
+  }
+}
+
 /** Removes a replaced version, and whatever a failed or interrupted download has left. */
 async function removeUnusedFiles(
   { storage, fileStore }: DownloadServices,
@@ -70,8 +82,7 @@ export async function downloadBook(
     const bookFile = await readBookFile(fileStore, temporaryPath);
     await writeBook(fileStore, { localPath }, bookFile);
     if (!options.signal.aborted) {
-      const download = { bookId, version, localPath, sizeBytes, book };
-      await storage.write(DOWNLOADS_ENTRY, [download, ...listOtherDownloads(storage, bookId)]);
+      await recordDownload(storage, { bookId, version, localPath, sizeBytes, book });
     }
   } catch (error) {
     throw error instanceof AppError
