@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { BookDescription } from '../../components/library/BookDescription';
 import { BookHeading, BookHeadingSkeleton } from '../../components/library/BookHeading';
 import { BookProgress } from '../../components/library/BookProgress';
 import { DownloadButton } from '../../components/library/DownloadButton';
@@ -13,7 +14,6 @@ import { MissingBookState } from '../../components/library/MissingBookState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import type { FreeBook } from '../../features/library/book';
 import { useBookDownload } from '../../hooks/library/useBookDownload';
 import { useFormatFileSize } from '../../hooks/library/useFormatFileSize';
@@ -36,14 +36,7 @@ function BookDetails({ book }: { book: FreeBook }): ReactElement {
           <BookProgress kind="reading" fraction={fractionRead} />
         </Card>
       )}
-      {book.description !== '' && (
-        <Card>
-          <Text role="heading" variant="heading">
-            {t('library.about')}
-          </Text>
-          <Text color="secondaryText">{book.description}</Text>
-        </Card>
-      )}
+      <BookDescription book={book} />
       <Card>
         {book.licence !== '' && <DetailRow label={t('library.licence')} value={book.licence} />}
         <DetailRow label={t('library.size')} value={formatFileSize(book.sizeBytes)} />

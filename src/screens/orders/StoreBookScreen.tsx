@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { BookDescription } from '../../components/library/BookDescription';
 import { BookHeading } from '../../components/library/BookHeading';
 import { StockBadge } from '../../components/orders/StockBadge';
 import { Screen } from '../../components/Screen';
@@ -36,14 +37,7 @@ function BookSummary({ book }: { book: PaidBook }): ReactElement {
           {book.active && <StockBadge stock={book.stock} />}
         </Row>
       </Card>
-      {book.description !== '' && (
-        <Card>
-          <Text role="heading" variant="heading">
-            {t('library.about')}
-          </Text>
-          <Text color="secondaryText">{book.description}</Text>
-        </Card>
-      )}
+      <BookDescription book={book} />
     </>
   );
 }
