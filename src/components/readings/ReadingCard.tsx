@@ -28,7 +28,7 @@ function ReadingBadge({ reading }: { reading: GroupReading }): ReactElement | nu
     return <Badge tone="accent" label={label} />;
   }
   const { free } = countSectionStates(reading.sectionStates);
-  return free > 0 ? <Badge label={t('readings.counts.free', { sectionCount: free })} /> : null;
+  return free > 0 ? <Badge label={t('readings.counts.free', { count: free })} /> : null;
 }
 
 interface ReadingCardProps {
@@ -45,7 +45,7 @@ export function ReadingCard({ reading, isCompact = false }: ReadingCardProps): R
   const { taken, finished } = countSectionStates(reading.sectionStates);
   const countsLabel =
     isCompact || reading.status !== 'open'
-      ? t('readings.counts.finishedOfAll', { sectionCount: finished })
+      ? t('readings.counts.finishedOfAll', { count: finished })
       : t('readings.counts.takenAndFinished', {
           takenCount: taken + finished,
           finishedCount: finished,

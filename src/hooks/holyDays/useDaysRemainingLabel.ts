@@ -14,5 +14,5 @@ export function useDaysRemainingLabel({ kind, gregorianDate }: HolyDay): string 
   if (dayCount === 0) {
     return t(isHolyNight(kind) ? 'holyDays.tonight' : 'holyDays.today');
   }
-  return dayCount === 1 ? t('holyDays.tomorrow') : t('holyDays.inDays', { count: dayCount });
+  return t('holyDays.inDays', { count: dayCount });
 }

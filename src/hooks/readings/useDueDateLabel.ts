@@ -9,12 +9,6 @@ export function useDueDateLabel(dueDate: string | null): string | null {
   if (dueDate === null) {
     return null;
   }
-  const dayCount = countDaysBetween(today, dueDate);
-  if (dayCount < 0) {
-    return t('readings.due.overdue');
-  }
-  if (dayCount <= 1) {
-    return t(dayCount === 0 ? 'readings.due.today' : 'readings.due.tomorrow');
-  }
-  return t('readings.due.daysLeft', { dayCount });
+  const count = countDaysBetween(today, dueDate);
+  return count < 0 ? t('readings.due.overdue') : t('readings.due.daysLeft', { count });
 }

@@ -1,7 +1,7 @@
 import { account, accountErrors } from './en/account';
 import { audio, audioErrors } from './en/audio';
 import { common, commonErrors } from './en/common';
-import { holyDays, holyDaysErrors } from './en/holyDays';
+import { holyDays } from './en/holyDays';
 import { library, libraryErrors } from './en/library';
 import { notifications, notificationsErrors } from './en/notifications';
 import { orders, ordersErrors } from './en/orders';
@@ -28,7 +28,6 @@ export const en = {
     ...commonErrors,
     ...accountErrors,
     ...audioErrors,
-    ...holyDaysErrors,
     ...libraryErrors,
     ...notificationsErrors,
     ...ordersErrors,

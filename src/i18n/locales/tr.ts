@@ -1,7 +1,7 @@
 import { account, accountErrors } from './tr/account';
 import { audio, audioErrors } from './tr/audio';
 import { common, commonErrors } from './tr/common';
-import { holyDays, holyDaysErrors } from './tr/holyDays';
+import { holyDays } from './tr/holyDays';
 import { library, libraryErrors } from './tr/library';
 import { notifications, notificationsErrors } from './tr/notifications';
 import { orders, ordersErrors } from './tr/orders';
@@ -28,7 +28,6 @@ export const tr = {
     ...commonErrors,
     ...accountErrors,
     ...audioErrors,
-    ...holyDaysErrors,
     ...libraryErrors,
     ...notificationsErrors,
     ...ordersErrors,

@@ -37,9 +37,7 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
   }
   return (
     <>
-      <SectionTitle
-        title={t(`readings.holders.${state}`, { sectionCount: groupSections.length })}
-      />
+      <SectionTitle title={t(`readings.holders.${state}`, { count: groupSections.length })} />
       <Card style={styles.group}>
         {groupSections.map(({ sectionNumber, isAssigned }) => (
           <Row key={sectionNumber} accessible gap="md">

@@ -40,7 +40,7 @@ function SectionLegend({ sections }: { sections: Section[] }): ReactElement {
         <Row key={state} gap="sm">
           <View style={[styles.swatch, { backgroundColor: colors[SECTION_STATE_COLORS[state]] }]} />
           <Text variant="caption" color="secondaryText">
-            {t(`readings.counts.${state}`, { sectionCount: counts[state] })}
+            {t(`readings.counts.${state}`, { count: counts[state] })}
           </Text>
         </Row>
       ))}

@@ -5,8 +5,8 @@ export const holyDays: typeof tr.holyDays = {
   detailTitle: 'Holy day',
   today: 'Today',
   tonight: 'This evening',
-  tomorrow: 'Tomorrow',
-  inDays: 'In {{count}} days',
+  inDays_one: 'Tomorrow',
+  inDays_other: 'In {{count}} days',
   past: 'Past',
   gregorianDate: 'Gregorian',
   hijriDate: 'Hijri',
@@ -57,5 +57,3 @@ export const holyDays: typeof tr.holyDays = {
     'Dhu al-Hijjah',
   ],
 };
-
-export const holyDaysErrors: typeof tr.holyDaysErrors = {};

@@ -3,8 +3,8 @@ export const holyDays = {
   detailTitle: 'Dinî gün',
   today: 'Bugün',
   tonight: 'Bu akşam',
-  tomorrow: 'Yarın',
-  inDays: '{{count}} gün sonra',
+  inDays_one: 'Yarın',
+  inDays_other: '{{count}} gün sonra',
   past: 'Geçti',
   gregorianDate: 'Miladi',
   hijriDate: 'Hicri',
@@ -50,5 +50,3 @@ export const holyDays = {
     'Zilhicce',
   ],
 };
-
-export const holyDaysErrors = {};
