@@ -61,7 +61,7 @@ function getParticipantReference(userId = user.id) {
   return doc(user.firestore, `readings/${readingId}/participants/${userId}`);
 }
 
-function commit(writes: Writes) {
+function commitWrites(writes: Writes) {
   const batch = writeBatch(user.firestore);
   const getReference = (id: string | number) =>
     doc(user.firestore, `readings/${readingId}/sections/${id}`);
@@ -99,15 +99,15 @@ describe('a first take', () => {
   it.each([1, 30])('is allowed for section %i', async (sectionNumber) => {
     const set = { [sectionNumber]: buildTake(sectionNumber) };
 
-    await assertSucceeds(commit({ set, held: [sectionNumber] }));
+    await assertSucceeds(commitWrites({ set, held: [sectionNumber] }));
   });
 
   it('is denied without the participant list', async () => {
-    await assertFails(commit({ set: { 5: buildTake(5) } }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5) } }));
   });
 
   it('is denied when the list names another section', async () => {
-    await assertFails(commit({ set: { 5: buildTake(5) }, held: [6] }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5) }, held: [6] }));
   });
 
   it.each([[[1, 2, 3, 4]], [[1, 2, 3]], [[1]]])(
@@ -115,7 +115,7 @@ describe('a first take', () => {
     async (held) => {
       const set = { 1: buildTake(1), 2: buildTake(2), 3: buildTake(3), 4: buildTake(4) };
 
-      await assertFails(commit({ set, held }));
+      await assertFails(commitWrites({ set, held }));
     },
   );
 
@@ -126,11 +126,13 @@ describe('a first take', () => {
     ['2', 1],
     ['1.5', 1.5],
   ])('is denied for document id %s with sectionNumber %d', async (id, sectionNumber) => {
-    await assertFails(commit({ set: { [id]: buildTake(sectionNumber) }, held: [sectionNumber] }));
+    await assertFails(
+      commitWrites({ set: { [id]: buildTake(sectionNumber) }, held: [sectionNumber] }),
+    );
   });
 
   it('is denied for document id 01 beside a valid take of section 1', async () => {
-    await assertFails(commit({ set: { 1: buildTake(1), '01': buildTake(1) }, held: [1] }));
+    await assertFails(commitWrites({ set: { 1: buildTake(1), '01': buildTake(1) }, held: [1] }));
   });
 
   it.each([
@@ -141,26 +143,26 @@ describe('a first take', () => {
     ['the assigned mark', { isAssigned: true }],
     ['a full name', { displayName: 'Ali Veli' }],
   ])('is denied with %s', async (_, overrides) => {
-    await assertFails(commit({ set: { 5: buildTake(5, overrides) }, held: [5] }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5, overrides) }, held: [5] }));
   });
 
   it.each([{ userId: OTHER_USER.id }, { note: 'text' }])(
     'is denied with the participant fields %j',
     async (participant) => {
-      await assertFails(commit({ set: { 5: buildTake(5) }, held: [5], participant }));
+      await assertFails(commitWrites({ set: { 5: buildTake(5) }, held: [5], participant }));
     },
   );
 
   it('is denied to a deleted account with an old token', async () => {
     await adminFirestore.doc(`users/${user.id}`).update({ status: 'deleted' });
 
-    await assertFails(commit({ set: { 5: buildTake(5) }, held: [5] }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5) }, held: [5] }));
   });
 
   it('is denied in a reading that does not exist', async () => {
     readingId = 'missing';
 
-    await assertFails(commit({ set: { 5: buildTake(5) }, held: [5] }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5) }, held: [5] }));
   });
 });
 
@@ -168,7 +170,7 @@ describe('a further take', () => {
   it('is allowed for a third section', async () => {
     await storeHolding([1, 2]);
 
-    await assertSucceeds(commit({ set: { 3: buildTake(3) }, held: [1, 2, 3] }));
+    await assertSucceeds(commitWrites({ set: { 3: buildTake(3) }, held: [1, 2, 3] }));
   });
 
   it.each([[[1, 2, 3, 4]], [[2, 3, 4]], [[1, 2, 3]]])(
@@ -176,20 +178,20 @@ describe('a further take', () => {
     async (held) => {
       await storeHolding([1, 2, 3]);
 
-      await assertFails(commit({ set: { 4: buildTake(4) }, held }));
+      await assertFails(commitWrites({ set: { 4: buildTake(4) }, held }));
     },
   );
 
   it('is denied with a duplicate in the list', async () => {
     await storeHolding([1]);
 
-    await assertFails(commit({ set: { 2: buildTake(2) }, held: [1, 1, 2] }));
+    await assertFails(commitWrites({ set: { 2: buildTake(2) }, held: [1, 1, 2] }));
   });
 
   it('is denied for a section that is created as finished', async () => {
     await storeHolding([]);
 
-    await assertFails(commit({ set: { 5: buildTake(5, { state: 'finished' }) } }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5, { state: 'finished' }) } }));
   });
 });
 
@@ -197,11 +199,11 @@ describe('finishing', () => {
   beforeEach(() => storeHolding([5]));
 
   it('is allowed to the holder', async () => {
-    await assertSucceeds(commit({ update: { 5: FINISH }, held: [] }));
+    await assertSucceeds(commitWrites({ update: { 5: FINISH }, held: [] }));
   });
 
   it('is denied while the list keeps the section', async () => {
-    await assertFails(commit({ update: { 5: FINISH } }));
+    await assertFails(commitWrites({ update: { 5: FINISH } }));
   });
 
   it.each([
@@ -209,7 +211,7 @@ describe('finishing', () => {
     ['changed initials', { initials: 'XY' }],
     ['a changed holder', { takenBy: OTHER_USER.id }],
   ])('is denied with %s', async (_, overrides) => {
-    await assertFails(commit({ update: { 5: { ...FINISH, ...overrides } }, held: [] }));
+    await assertFails(commitWrites({ update: { 5: { ...FINISH, ...overrides } }, held: [] }));
   });
 });
 
@@ -217,7 +219,7 @@ describe('undoing a finish', () => {
   it('is allowed within the limit', async () => {
     await storeHolding([1, 2], [5]);
 
-    await assertSucceeds(commit({ update: { 5: UNDO_FINISH }, held: [1, 2, 5] }));
+    await assertSucceeds(commitWrites({ update: { 5: UNDO_FINISH }, held: [1, 2, 5] }));
   });
 
   it.each([[[1, 2, 3, 5]], [undefined]])(
@@ -225,7 +227,7 @@ describe('undoing a finish', () => {
     async (held) => {
       await storeHolding([1, 2, 3], [5]);
 
-      await assertFails(commit({ update: { 5: UNDO_FINISH }, held }));
+      await assertFails(commitWrites({ update: { 5: UNDO_FINISH }, held }));
     },
   );
 });
@@ -234,15 +236,15 @@ describe('releasing', () => {
   beforeEach(() => storeHolding([5], [6]));
 
   it('is allowed to the holder', async () => {
-    await assertSucceeds(commit({ delete: [5], held: [] }));
+    await assertSucceeds(commitWrites({ delete: [5], held: [] }));
   });
 
   it('is denied while the list keeps the section', async () => {
-    await assertFails(commit({ delete: [5] }));
+    await assertFails(commitWrites({ delete: [5] }));
   });
 
   it('is denied for a finished section', async () => {
-    await assertFails(commit({ delete: [6] }));
+    await assertFails(commitWrites({ delete: [6] }));
   });
 });
 
@@ -253,15 +255,15 @@ describe("another user's section", () => {
   });
 
   it('cannot be taken over', async () => {
-    await assertFails(commit({ set: { 5: buildTake(5) }, held: [5] }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5) }, held: [5] }));
   });
 
   it('cannot be finished, even by the creator', async () => {
-    await assertFails(commit({ update: { 5: FINISH } }));
+    await assertFails(commitWrites({ update: { 5: FINISH } }));
   });
 
   it('cannot be released directly, even by the creator', async () => {
-    await assertFails(commit({ delete: [5] }));
+    await assertFails(commitWrites({ delete: [5] }));
   });
 });
 
@@ -269,19 +271,19 @@ describe.each(['closed', 'completed'] as const)('a %s reading', (status) => {
   beforeEach(() => storeHolding([1], [2], { status }));
 
   it('denies a take', async () => {
-    await assertFails(commit({ set: { 5: buildTake(5) }, held: [1, 5] }));
+    await assertFails(commitWrites({ set: { 5: buildTake(5) }, held: [1, 5] }));
   });
 
   it('denies a finish', async () => {
-    await assertFails(commit({ update: { 1: FINISH }, held: [] }));
+    await assertFails(commitWrites({ update: { 1: FINISH }, held: [] }));
   });
 
   it('denies undoing a finish', async () => {
-    await assertFails(commit({ update: { 2: UNDO_FINISH }, held: [1, 2] }));
+    await assertFails(commitWrites({ update: { 2: UNDO_FINISH }, held: [1, 2] }));
   });
 
   it('denies a release', async () => {
-    await assertFails(commit({ delete: [1], held: [] }));
+    await assertFails(commitWrites({ delete: [1], held: [] }));
   });
 });
 
@@ -307,11 +309,11 @@ describe('a participant document', () => {
   });
 
   it('cannot shrink without a release', async () => {
-    await assertFails(commit({ held: [] }));
+    await assertFails(commitWrites({ held: [] }));
   });
 
   it('cannot grow without a take', async () => {
-    await assertFails(commit({ held: [1, 2] }));
+    await assertFails(commitWrites({ held: [1, 2] }));
   });
 
   it('cannot be deleted', async () => {

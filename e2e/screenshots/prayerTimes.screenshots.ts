@@ -6,7 +6,7 @@ import { expect, test } from '../support/screenshotFixtures';
 const time = '2027-01-10T14:20+03:00';
 const storage = createCityStorage(ISTANBUL.id);
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('choosing a city', async ({ openDevice, t, capture }) => {
   const device = await openDevice({ path: '/times', time, permissions: [] });
@@ -14,7 +14,7 @@ test('choosing a city', async ({ openDevice, t, capture }) => {
   await expect(page.getByText(t('prayerTimes.locationNote'))).toBeVisible();
   await capture('no-city');
 
-  await press(page, t('prayerTimes.useMyLocation'));
+  await pressButton(page, t('prayerTimes.useMyLocation'));
   await expect(page.getByText(t('errors.locationDenied'))).toBeVisible();
   await capture('picker-denied');
 
@@ -58,7 +58,7 @@ test('the day and the month', async ({ openDevice, t, capture, fontScale }) => {
   if (fontScale > 1) {
     await page.setViewportSize({ width: 359, height: 844 });
   }
-  await press(page, t('prayerTimes.table.title'));
+  await pressButton(page, t('prayerTimes.table.title'));
   await expect(page.getByRole('listitem', { name: t('prayerTimes.today') })).toBeVisible();
   await capture('month');
 });
@@ -78,7 +78,7 @@ test('Ramadan', async ({ openDevice, t, capture, fontScale }) => {
   await expect(page.getByText(t('prayerTimes.until.iftar'))).toBeVisible();
   await capture('ramadan', { isFullHeight: true });
 
-  await press(page, t('prayerTimes.ramadan.openImsakiye'));
+  await pressButton(page, t('prayerTimes.ramadan.openImsakiye'));
   await expect(
     page.getByText(t('prayerTimes.ramadan.dayNumber', { day: 29 }), { exact: true }),
   ).toBeAttached();
@@ -93,6 +93,6 @@ test('Ramadan', async ({ openDevice, t, capture, fontScale }) => {
   await capture('share-sheet');
 
   const download = page.waitForEvent('download');
-  await press(page, t('common.share'));
+  await pressButton(page, t('common.share'));
   await (await download).saveAs(`screenshots/prayerTimes/${test.info().project.name}/card.png`);
 });

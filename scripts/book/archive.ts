@@ -11,7 +11,7 @@ const CHECKSUM_OFFSET = 16;
 /** The files of an EPUB, by their paths from its root. */
 export type Archive = Map<string, Uint8Array>;
 
-function unzip(epub: Uint8Array): Archive {
+function unzipArchive(epub: Uint8Array): Archive {
   let unpackedBytes = 0;
   try {
     const files = unzipSync(epub, {
@@ -44,7 +44,7 @@ function listChecksums(epub: Buffer): Set<number> {
 }
 
 export function openArchive(epub: Uint8Array): Archive {
-  const archive = unzip(epub);
+  const archive = unzipArchive(epub);
   // fflate verifies no checksum, and a damaged stream often inflates to plausible, wrong text.
   const checksums = listChecksums(Buffer.from(epub));
   for (const [path, bytes] of archive) {

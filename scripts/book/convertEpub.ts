@@ -15,7 +15,7 @@ import { createCover, embedImages } from './images';
 import { createLocator, markLinkTargets, resolveLinks, type ChapterTree } from './links';
 import { extractNotes } from './notes';
 import { readPackageDocument, type BookMetadata } from './packageDocument';
-import { renderHtml, sanitize } from './sanitize';
+import { renderHtml, sanitizeNodes } from './sanitize';
 import { readSpineDocument, removeNonText } from './spineDocument';
 import { splitChapter } from './splitChapter';
 import { applyStyles } from './styles';
@@ -48,13 +48,13 @@ function hasContent(root: ParentNode): boolean {
 }
 
 function createChapterTrees(document: SpineDocument, metadata: BookMetadata): ChapterTree[] {
-  return splitChapter(sanitize(getContentNodes(document, metadata)))
+  return splitChapter(sanitizeNodes(getContentNodes(document, metadata)))
     .filter(hasContent)
     .map((root) => ({ path: document.path, root }));
 }
 
 function renderNote(note: Element): string {
-  const root = sanitize([note]);
+  const root = sanitizeNodes([note]);
   resolveLinks(root, () => undefined);
   return renderHtml(root);
 }
@@ -71,7 +71,7 @@ function renderChapter(root: ParentNode, notes: Map<string, Element>): BookChapt
   };
 }
 
-function serialize(bookFile: BookFile): Buffer {
+function serializeBookFile(bookFile: BookFile): Buffer {
   const json = Buffer.from(JSON.stringify(bookFile));
   if (json.length > MAX_BOOK_FILE_BYTES) {
     throw new ConversionError(
@@ -85,7 +85,7 @@ function serialize(bookFile: BookFile): Buffer {
 /** Rejects with a `ConversionError` that names the cause if the book cannot be published. */
 export async function convertEpub(epub: Uint8Array): Promise<ConvertedBook> {
   const warnings: string[] = [];
-  const warn = (message: string): void => void warnings.push(message);
+  const addWarning = (message: string): void => void warnings.push(message);
   const archive = openArchive(epub);
   const packageDocument = readPackageDocument(archive);
   const { metadata, spine, coverPath = '' } = packageDocument;
@@ -95,7 +95,7 @@ export async function convertEpub(epub: Uint8Array): Promise<ConvertedBook> {
     applyStyles(archive, document);
     removeNonText(document);
     markLinkTargets(document);
-    await embedImages(archive, document, warn);
+    await embedImages(archive, document, addWarning);
   }
   const notes = extractNotes(documents);
   const chapters = documents.flatMap((document) => createChapterTrees(document, metadata));
@@ -117,7 +117,7 @@ export async function convertEpub(epub: Uint8Array): Promise<ConvertedBook> {
     contents: createContents(archive, packageDocument, chapters, locateTarget),
     chapters: chapters.map(({ root }) => renderChapter(root, notes)),
   };
-  const json = serialize(bookFile);
-  const cover = await createCover(archive.get(coverPath), warn);
+  const json = serializeBookFile(bookFile);
+  const cover = await createCover(archive.get(coverPath), addWarning);
   return { metadata, bookFile, json, cover, warnings };
 }

@@ -10,7 +10,7 @@ const PAGE_SIZE = { width: 1200, height: 1800 };
 const COVER_SIZE = { width: 540, height: 780 };
 const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 
-export type Warn = (message: string) => void;
+export type AddWarning = (message: string) => void;
 
 // Black line art on a transparent ground would vanish in the dark theme.
 function loadImage(bytes: Uint8Array): Sharp {
@@ -20,7 +20,7 @@ function loadImage(bytes: Uint8Array): Sharp {
 /** Resolves to null, with a warning, if the book has no readable cover. */
 export async function createCover(
   bytes: Uint8Array | undefined,
-  warn: Warn,
+  addWarning: AddWarning,
 ): Promise<Buffer | null> {
   try {
     return bytes
@@ -30,7 +30,7 @@ export async function createCover(
           .toBuffer()
       : null;
   } catch (error) {
-    warn(`the cover image was left out: ${String(error)}`);
+    addWarning(`the cover image was left out: ${String(error)}`);
     return null;
   }
 }
@@ -74,7 +74,7 @@ function readSource(archive: Archive, documentPath: string, element: Element): U
 export async function embedImages(
   archive: Archive,
   { path, body }: SpineDocument,
-  warn: Warn,
+  addWarning: AddWarning,
 ): Promise<void> {
   for (const element of [...findElements(body, 'img'), ...findElements(body, 'svg')]) {
     const alt = element.attribs.alt ?? getLabel(element);
@@ -84,7 +84,7 @@ export async function embedImages(
       Object.assign(image.attribs, id && { id });
       replaceElement(element, image);
     } catch (error) {
-      warn(`an image in ${path} was left out: ${String(error)}`);
+      addWarning(`an image in ${path} was left out: ${String(error)}`);
       replaceElement(element, new Text(alt));
     }
   }

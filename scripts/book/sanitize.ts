@@ -40,7 +40,7 @@ export function renderHtml(nodes: AnyNode | AnyNode[]): string {
 }
 
 /** A new tree with only the book file's tags and attributes, and with its text in final form. */
-export function sanitize(nodes: AnyNode[]): ParentNode {
+export function sanitizeNodes(nodes: AnyNode[]): ParentNode {
   const root = parseXhtml(sanitizeHtml(renderHtml(nodes), SANITIZE_OPTIONS));
   normalizeText(root);
   return root;

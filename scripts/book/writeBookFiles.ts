@@ -23,7 +23,7 @@ export async function writeBookFiles(
   { metadata, json, cover }: ConvertedBook,
   outputDirectory: string,
 ): Promise<BookFiles> {
-  async function write(bytes: Buffer, extension: string): Promise<string> {
+  async function writeHashedFile(bytes: Buffer, extension: string): Promise<string> {
     const fileName = createFileName(metadata.title, bytes, extension);
     await writeFile(join(outputDirectory, fileName), bytes);
     return fileName;
@@ -31,8 +31,8 @@ export async function writeBookFiles(
 
   await mkdir(outputDirectory, { recursive: true });
   return {
-    fileKey: await write(json, 'json'),
-    coverKey: cover && (await write(cover, 'jpg')),
+    fileKey: await writeHashedFile(json, 'json'),
+    coverKey: cover && (await writeHashedFile(cover, 'jpg')),
     sizeBytes: json.length,
   };
 }

@@ -16,7 +16,7 @@ const DOCUMENT_URL = 'about:blank';
 export function ReaderWebView({ html, onLoad, onMessage }: ReaderWebViewProps): ReactElement {
   const webView = useRef<WebView>(null);
   const [mountCount, setMountCount] = useState(0);
-  const remount = (): void => setMountCount((count) => count + 1);
+  const remountWebView = (): void => setMountCount((count) => count + 1);
 
   return (
     <WebView
@@ -25,8 +25,8 @@ export function ReaderWebView({ html, onLoad, onMessage }: ReaderWebViewProps): 
       source={{ html }}
       onLoad={() => onLoad((message) => webView.current?.postMessage(message))}
       onMessage={(event) => onMessage(event.nativeEvent.data)}
-      onContentProcessDidTerminate={remount}
-      onRenderProcessGone={remount}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={(request) => request.url === DOCUMENT_URL}
       allowFileAccess={false}

@@ -17,8 +17,8 @@ async function downloadWithLimits(
   { signal, onProgress }: DownloadOptions,
 ): Promise<number> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
+  const abortTransfer = (): void => controller.abort();
+  let stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
   let isTooLarge = false;
   let isSettled = false;
 
@@ -28,15 +28,15 @@ async function downloadWithLimits(
       return;
     }
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(abort, STALL_TIMEOUT_MS);
+    stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
     isTooLarge = receivedBytes > MAX_BOOK_FILE_BYTES;
     if (isTooLarge) {
-      abort();
+      abortTransfer();
     }
     onProgress(receivedBytes);
   }
 
-  signal.addEventListener('abort', abort);
+  signal.addEventListener('abort', abortTransfer);
   try {
     const options = { signal: controller.signal, onProgress: handleProgress };
     return await fileStore.downloadFile(url, localPath, options);
@@ -47,7 +47,7 @@ async function downloadWithLimits(
   } finally {
     isSettled = true;
     clearTimeout(stallTimer);
-    signal.removeEventListener('abort', abort);
+    signal.removeEventListener('abort', abortTransfer);
   }
 }
 

@@ -20,7 +20,7 @@ function createRecord(id: string): AudioRecord {
 
 const [recordA, recordB, recordC] = [createRecord('A'), createRecord('B'), createRecord('C')];
 
-function delay(durationMs: number) {
+function waitForDuration(durationMs: number) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -46,7 +46,7 @@ class FakeAudioPlayer implements AudioPlayer {
     this.positionSec = positionSec;
   }
   async unload() {
-    await delay(UNLOAD_DURATION_MS);
+    await waitForDuration(UNLOAD_DURATION_MS);
     this.url = null;
   }
   addListener(listener: PlayerListener) {
@@ -56,13 +56,21 @@ class FakeAudioPlayer implements AudioPlayer {
 
 function createController(urlDelaysMs: Record<string, number> = {}) {
   const player = new FakeAudioPlayer();
-  const getUrl = jest.fn((fileKey: string) => delay(urlDelaysMs[fileKey] ?? 0).then(() => fileKey));
+  const getUrl = jest.fn((fileKey: string) =>
+    waitForDuration(urlDelaysMs[fileKey] ?? 0).then(() => fileKey),
+  );
   const controller = new PlaybackController(player, { getUrl } as unknown as MediaStore);
-  async function tap(...records: AudioRecord[]) {
+  async function toggleRecords(...records: AudioRecord[]) {
     records.forEach((record) => controller.toggle(record));
     await jest.advanceTimersByTimeAsync(5000);
   }
-  return { controller, player, getUrl, tap, getPlayback: () => controller.store.getState() };
+  return {
+    controller,
+    player,
+    getUrl,
+    toggleRecords,
+    getPlayback: () => controller.store.getState(),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -70,37 +78,37 @@ afterEach(() => jest.useRealTimers());
 
 describe('switching recordings', () => {
   it('plays only C after taps on A, B and C, with A’s URL resolving last', async () => {
-    const { player, tap } = createController({ A: 3000, B: 1000, C: 2000 });
+    const { player, toggleRecords } = createController({ A: 3000, B: 1000, C: 2000 });
 
-    await tap(recordA, recordB, recordC);
+    await toggleRecords(recordA, recordB, recordC);
 
     expect(player.sounded).toEqual(['C@0']);
     expect(player.url).toBe('C');
   });
 
   it('never sounds A again after pausing A and tapping B', async () => {
-    const { player, tap } = createController({ B: 2000 });
-    await tap(recordA);
-    await tap(recordA);
+    const { player, toggleRecords } = createController({ B: 2000 });
+    await toggleRecords(recordA);
+    await toggleRecords(recordA);
     player.sounded.length = 0;
 
-    await tap(recordB);
+    await toggleRecords(recordB);
 
     expect(player.sounded).toEqual(['B@0']);
   });
 
   it('stops A without waiting for B’s URL', async () => {
-    const { player, tap } = createController({ B: 10_000 });
-    await tap(recordA);
+    const { player, toggleRecords } = createController({ B: 10_000 });
+    await toggleRecords(recordA);
 
-    await tap(recordB);
+    await toggleRecords(recordB);
 
     expect(player.url).toBeNull();
   });
 
   it('ignores A’s late events while B loads', async () => {
-    const { controller, player, tap, getPlayback } = createController();
-    await tap(recordA);
+    const { controller, player, toggleRecords, getPlayback } = createController();
+    await toggleRecords(recordA);
 
     controller.toggle(recordB);
     player.listener.onProgress(59, 60);
@@ -112,8 +120,8 @@ describe('switching recordings', () => {
 
 describe('the end of a recording', () => {
   it('starts nothing', async () => {
-    const { player, tap } = createController();
-    await tap(recordA);
+    const { player, toggleRecords } = createController();
+    await toggleRecords(recordA);
 
     player.listener.onStatus('ended');
     await jest.runAllTimersAsync();
@@ -122,23 +130,23 @@ describe('the end of a recording', () => {
   });
 
   it('restarts a finished recording from 0:00', async () => {
-    const { player, tap } = createController();
-    await tap(recordA);
+    const { player, toggleRecords } = createController();
+    await toggleRecords(recordA);
     player.positionSec = 60;
     player.listener.onStatus('ended');
 
-    await tap(recordA);
+    await toggleRecords(recordA);
 
     expect(player.sounded).toEqual(['A@0', 'A@0']);
   });
 
   it('resumes from a position chosen after the end', async () => {
-    const { controller, player, tap } = createController();
-    await tap(recordA);
+    const { controller, player, toggleRecords } = createController();
+    await toggleRecords(recordA);
     player.listener.onStatus('ended');
 
     controller.seekTo(45);
-    await tap(recordA);
+    await toggleRecords(recordA);
 
     expect(player.sounded.at(-1)).toBe('A@45');
   });
@@ -146,9 +154,9 @@ describe('the end of a recording', () => {
 
 describe('while a recording loads', () => {
   it('stays silent if paused', async () => {
-    const { player, tap } = createController();
+    const { player, toggleRecords } = createController();
 
-    await tap(recordA, recordA);
+    await toggleRecords(recordA, recordA);
 
     expect(player.sounded).toEqual([]);
   });
@@ -169,8 +177,8 @@ describe('seeking', () => {
     [-5, { positionSec: 0, status: 'playing' }],
     [75, { positionSec: 60, status: 'ended' }],
   ])('to %i s stays within the recording', async (targetSec, expected) => {
-    const { controller, tap, getPlayback } = createController();
-    await tap(recordA);
+    const { controller, toggleRecords, getPlayback } = createController();
+    await toggleRecords(recordA);
 
     controller.seekTo(targetSec);
 
@@ -178,9 +186,9 @@ describe('seeking', () => {
   });
 
   it('leaves a paused recording paused while it buffers', async () => {
-    const { controller, player, tap, getPlayback } = createController();
-    await tap(recordA);
-    await tap(recordA);
+    const { controller, player, toggleRecords, getPlayback } = createController();
+    await toggleRecords(recordA);
+    await toggleRecords(recordA);
 
     controller.seekTo(30);
     player.listener.onStatus('loading');
@@ -191,17 +199,17 @@ describe('seeking', () => {
 
 describe('failures', () => {
   it('reports a URL that cannot be resolved', async () => {
-    const { getUrl, tap, getPlayback } = createController();
+    const { getUrl, toggleRecords, getPlayback } = createController();
     getUrl.mockRejectedValue(new Error('not found'));
 
-    await tap(recordA);
+    await toggleRecords(recordA);
 
     expect(getPlayback()?.status).toBe('failed');
   });
 
   it('gives up on a stream that stalls', async () => {
-    const { player, tap, getPlayback } = createController();
-    await tap(recordA);
+    const { player, toggleRecords, getPlayback } = createController();
+    await toggleRecords(recordA);
 
     player.listener.onStatus('loading');
     await jest.advanceTimersByTimeAsync(LOADING_TIMEOUT_MS);
@@ -210,12 +218,12 @@ describe('failures', () => {
   });
 
   it('retries from where the connection was lost', async () => {
-    const { player, tap } = createController();
-    await tap(recordA);
+    const { player, toggleRecords } = createController();
+    await toggleRecords(recordA);
     player.listener.onProgress(42, 60);
     player.listener.onStatus('failed');
 
-    await tap(recordA);
+    await toggleRecords(recordA);
 
     expect(player.sounded.at(-1)).toBe('A@42');
   });

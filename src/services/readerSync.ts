@@ -29,7 +29,7 @@ export async function uploadReaderChanges(
 
 /** Syncs the user's progress in both directions until the returned function is called. */
 export function startReaderSync(services: SyncServices, userId: string): () => void {
-  const upload = (): void => void uploadReaderChanges(services, userId);
+  const uploadChanges = (): void => void uploadReaderChanges(services, userId);
   let isFirstSnapshot = true;
 
   const unsubscribe = subscribeToProgress(services.firebase, userId, {
@@ -39,13 +39,13 @@ export function startReaderSync(services: SyncServices, userId: string): () => v
       if (isFirstSnapshot) {
         isFirstSnapshot = false;
         transferGuestProgress(services.storage, userId);
-        upload();
+        uploadChanges();
       }
     },
     // Reading needs no server, and the subscription reconnects by itself.
     onError: () => {},
   });
-  const timer = setInterval(upload, UPLOAD_INTERVAL_MS);
+  const timer = setInterval(uploadChanges, UPLOAD_INTERVAL_MS);
 
   return () => {
     unsubscribe();

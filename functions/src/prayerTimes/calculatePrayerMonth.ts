@@ -43,8 +43,8 @@ function calculateMonthTimes(location: Location, month: string): DayTimes[] {
 /** Formats as `HH:mm`. A time can lie before 00:00 or after 24:00 of its day. */
 function formatClockTime(minutesAfterMidnight: number): string {
   const minuteOfDay = (minutesAfterMidnight + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  const pad = (part: number): string => String(part).padStart(2, '0');
-  return `${pad(Math.floor(minuteOfDay / 60))}:${pad(minuteOfDay % 60)}`;
+  const padNumber = (part: number): string => String(part).padStart(2, '0');
+  return `${padNumber(Math.floor(minuteOfDay / 60))}:${padNumber(minuteOfDay % 60)}`;
 }
 
 function createPrayerDay(dayNumber: number, dayTimes: DayTimes, clock: CityClock): PrayerDay {

@@ -1,6 +1,6 @@
 import { createSearchIndex, searchBook } from './search';
 
-function search(chapterTexts: string[], query: string, maxResultCount = 50) {
+function searchTexts(chapterTexts: string[], query: string, maxResultCount = 50) {
   return searchBook(createSearchIndex(chapterTexts), query, maxResultCount);
 }
 
@@ -14,7 +14,7 @@ describe('searchBook', () => {
     ['كتاب', 'هذا كِتَابٌ جميل', 'كِتَابٌ'],
     ['(a+b)', 'toplam (a+b) eder', '(a+b)'],
   ])('finds "%s" in "%s"', (query, text, expectedMatch) => {
-    const results = search([text], query);
+    const results = searchTexts([text], query);
 
     expect(results.map((result) => result.matchedText)).toEqual([expectedMatch]);
   });
@@ -22,7 +22,7 @@ describe('searchBook', () => {
   it('gives offsets in the original text after characters that folding drops or expands', () => {
     const text = 'Straße’de 😀 بِسْمِ mânâ ışık';
 
-    const [result] = search(['', text], 'isik');
+    const [result] = searchTexts(['', text], 'isik');
 
     expect(result).toMatchObject({
       location: { chapterIndex: 1, characterOffset: text.indexOf('ışık') },
@@ -33,19 +33,19 @@ describe('searchBook', () => {
   it('cuts the context at whole words', () => {
     const filler = 'kelimeler '.repeat(30);
 
-    const [result] = search([`${filler}kandil ${filler}`], 'kandil');
+    const [result] = searchTexts([`${filler}kandil ${filler}`], 'kandil');
 
     expect(result!.textBefore).toMatch(/^…(kelimeler )+$/);
     expect(result!.textAfter).toMatch(/^( kelimeler)+…$/);
   });
 
   it('stops at maxResultCount, in reading order', () => {
-    const results = search(['su su', 'su su'], 'su', 3);
+    const results = searchTexts(['su su', 'su su'], 'su', 3);
 
     expect(results.map((result) => result.id)).toEqual(['0/0', '0/3', '1/0']);
   });
 
   it.each(['', 'a', ' ’ '])('finds nothing for the short query "%s"', (query) => {
-    expect(search(['a ’ a'], query)).toEqual([]);
+    expect(searchTexts(['a ’ a'], query)).toEqual([]);
   });
 });

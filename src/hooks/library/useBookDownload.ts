@@ -27,10 +27,10 @@ async function runTransfer(services: Services, book: FreeBook): Promise<void> {
   }
 
   const controller = new AbortController();
-  const cancel = (): void => controller.abort();
+  const abortTransfer = (): void => controller.abort();
   function reportProgress(receivedBytes: number): void {
     const fraction = Math.min(1, receivedBytes / book.sizeBytes);
-    setTransfer(book.id, { status: 'running', fraction, cancel });
+    setTransfer(book.id, { status: 'running', fraction, cancel: abortTransfer });
   }
 
   reportProgress(0);
