@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getLocalDate } from '../features/common/dates';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useToday } from '../hooks/useClock';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useFormatDate } from '../hooks/useFormatDate';
@@ -37,10 +38,12 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? (message ?? title) : undefined);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon glyph={icon} color={foreground} size={20} />

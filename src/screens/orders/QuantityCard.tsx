@@ -26,7 +26,7 @@ export function QuantityCard({ book, quantity, onChange }: QuantityCardProps): R
     <CoverCard book={book}>
       <Text variant="heading">{book.title}</Text>
       <Row isWrapping gap="xs" justify="space-between">
-        <Text aria-live="polite" variant="title">
+        <Text accessibilityLiveRegion="polite" variant="title">
           {formatPrice(calculateTotal(book.priceTry, quantity))}
         </Text>
         <Row>

@@ -68,7 +68,7 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
         renderItem={renderResult}
         header={
           count > 0 && (
-            <Text aria-live="polite" variant="captionStrong" color="secondaryText">
+            <Text accessibilityLiveRegion="polite" variant="captionStrong" color="secondaryText">
               {t(results.hasMore ? 'reader.search.firstResults' : 'reader.search.resultCount', {
                 count,
               })}
