@@ -2,6 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { ScriptError } from '../tooling/processes';
 import { rejectDevelopmentSources } from './developmentSources';
 import { runTool } from './runTool';
+import { checkStartUp } from './startUp';
 
 export type Platform = 'android' | 'ios';
 
@@ -39,7 +40,8 @@ export async function checkReleaseBundle(
   if (megabytes > MAX_BYTECODE_MEGABYTES) {
     throw new ScriptError(`${summary} exceeds the limit of ${MAX_BYTECODE_MEGABYTES} MB.`);
   }
-  return `${summary}, no development code`;
+  const startUpSummary = await checkStartUp(await readFile(bundlePath, 'utf8'), sourceMap.sources);
+  return `${summary}, no development code, ${startUpSummary}`;
 }
 
 /** No test loads this entry point, because it imports the native adapters. */
