@@ -61,6 +61,12 @@ test('the day and the month', async ({ openDevice, t, capture, fontScale }) => {
   await pressButton(page, t('prayerTimes.table.title'));
   await expect(page.getByRole('listitem', { name: t('prayerTimes.today') })).toBeVisible();
   await capture('month');
+
+  await device.goOffline();
+  await pressButton(page, t('prayerTimes.table.previousMonth'));
+  await pressButton(page, t('prayerTimes.table.previousMonth'));
+  await expect(page.getByRole('heading', { name: t('common.noConnection') })).toBeVisible();
+  await capture('month-offline');
 });
 
 test('the polar night', async ({ openDevice, capture }) => {

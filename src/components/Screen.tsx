@@ -18,7 +18,7 @@ interface ScreenProps {
 
 /** Keeps a screen's content clear of the system bars and the keyboard. */
 export function Screen({ header, footer, hasList = false, children }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, dockShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
@@ -29,6 +29,7 @@ export function Screen({ header, footer, hasList = false, children }: ScreenProp
   };
   const footerStyle = {
     backgroundColor: colors.cardBackground,
+    boxShadow: dockShadow,
     paddingBottom: Math.max(bottomInset + spacing.xs, spacing.lg),
   };
 
@@ -86,6 +87,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: '0 -6px 24px rgba(6, 78, 59, 0.07)',
   },
 });

@@ -2,7 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../hooks/useServices';
-import { useTheme } from '../hooks/useTheme';
+import { ThemeContext, useTheme } from '../hooks/useTheme';
+import { darkTheme, elevatedDarkTheme } from '../theme/colors';
 import { SCREEN_MARGIN, spacing } from '../theme/layout';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -26,7 +27,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { NativeSheet } = useServices();
-  const { colors } = useTheme();
+  const screenTheme = useTheme();
+  const theme = screenTheme === darkTheme ? elevatedDarkTheme : screenTheme;
 
   // A caller clears its selection to close; the last content stays for the closing animation.
   const [content, setContent] = useState({ title, children });
@@ -39,18 +41,20 @@ export function Sheet({
       isOpen={isOpen}
       onClose={onClose}
       isDimmed={isDimmed}
-      backgroundColor={colors.background}
-      grabberColor={colors.progressTrack}
+      backgroundColor={theme.colors.background}
+      grabberColor={theme.colors.progressTrack}
       closeLabel={t('common.close')}
     >
-      <Column gap="md" style={styles.content}>
-        {!!content.title && (
-          <Text role="heading" variant="title">
-            {content.title}
-          </Text>
-        )}
-        {content.children}
-      </Column>
+      <ThemeContext value={theme}>
+        <Column gap="md" style={styles.content}>
+          {!!content.title && (
+            <Text role="heading" variant="title">
+              {content.title}
+            </Text>
+          )}
+          {content.children}
+        </Column>
+      </ThemeContext>
     </NativeSheet>
   );
 }

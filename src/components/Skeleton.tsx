@@ -18,12 +18,9 @@ export function Skeleton({
   height = 16,
   radius = radii.small,
 }: SkeletonProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <View
-      style={{ width, height, borderRadius: radius, backgroundColor: colors.controlBackground }}
-    />
-  );
+  const { colors, isDark } = useTheme();
+  const backgroundColor = isDark ? colors.progressTrack : colors.controlBackground;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor }} />;
 }
 
 /** Announces its skeletons to screen readers as one "Loading". */

@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme } from './colors';
+import { darkTheme, elevatedDarkTheme, lightTheme } from './colors';
 import { readerThemes } from './readerThemes';
 
 function getLuminance(hexColor) {
@@ -27,6 +27,7 @@ const COLOR_PAIRS = [
 describe.each([
   ['light', lightTheme],
   ['dark', darkTheme],
+  ['elevated dark', elevatedDarkTheme],
   ['light reader', readerThemes.light],
   ['sepia reader', readerThemes.sepia],
   ['dark reader', readerThemes.dark],

@@ -44,7 +44,30 @@ const darkColors: Colors = {
 export interface Theme {
   isDark: boolean;
   colors: Colors;
+  /** The `boxShadow` that sets a bar at the bottom edge apart from the content above it. */
+  dockShadow: string;
 }
 
-export const lightTheme: Theme = { isDark: false, colors: lightColors };
-export const darkTheme: Theme = { isDark: true, colors: darkColors };
+export const lightTheme: Theme = {
+  isDark: false,
+  colors: lightColors,
+  dockShadow: '0 -6px 24px rgba(6, 78, 59, 0.07)',
+};
+export const darkTheme: Theme = {
+  isDark: true,
+  colors: darkColors,
+  dockShadow: '0 -4px 16px rgba(0, 0, 0, 0.6)',
+};
+
+/** For what lies over a dark screen. Dimming hardly shows there, so its surfaces are lighter. */
+export const elevatedDarkTheme: Theme = {
+  ...darkTheme,
+  colors: {
+    ...darkColors,
+    background: '#17221D',
+    cardBackground: '#1F2D27',
+    controlBackground: '#263730',
+    progressTrack: '#384C42',
+    brandTint: '#204034',
+  },
+};

@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme, type Theme } from './colors';
+import { elevatedDarkTheme, lightTheme, type Theme } from './colors';
 
 /** `colors.background` is the ground of the reader's sheets and panels, above the page. */
 export interface ReaderTheme extends Theme {
@@ -8,13 +8,12 @@ export interface ReaderTheme extends Theme {
 
 export const readerThemes = {
   light: {
-    isDark: false,
+    ...lightTheme,
     pageColor: '#FDFCF7',
     highlightColor: '#F1DF9E',
-    colors: lightTheme.colors,
   },
   sepia: {
-    isDark: false,
+    ...lightTheme,
     pageColor: '#F3E9D2',
     highlightColor: '#E3C876',
     colors: {
@@ -30,16 +29,9 @@ export const readerThemes = {
     },
   },
   dark: {
-    isDark: true,
+    ...elevatedDarkTheme,
     pageColor: '#111714',
     highlightColor: '#5A4D1E',
-    colors: {
-      ...darkTheme.colors,
-      background: '#17221D',
-      cardBackground: '#1C2923',
-      controlBackground: '#22322B',
-      progressTrack: '#33463D',
-      text: '#DDE3D8',
-    },
+    colors: { ...elevatedDarkTheme.colors, text: '#DDE3D8' },
   },
 } satisfies Record<string, ReaderTheme>;

@@ -32,7 +32,7 @@ export function ControlPanel({
   onOpenAppearance,
 }: ControlPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dockShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const location = useVisibleLocation(pageStore);
   const { chapterLengths, direction } = manifest;
@@ -40,6 +40,7 @@ export function ControlPanel({
   const [draggedLocation, setDraggedLocation] = useState<BookLocation | null>(null);
   const panelStyle = {
     backgroundColor: colors.background,
+    boxShadow: dockShadow,
     paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.md,
   };
 
@@ -85,7 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.1)',
   },
   returnButton: { marginBottom: spacing.lg },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },

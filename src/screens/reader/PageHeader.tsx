@@ -44,8 +44,8 @@ export function PageHeader({
           />
           <Text
             role="heading"
-            variant="title"
-            numberOfLines={1}
+            variant="heading"
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
             style={styles.heading}
           >
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
-  heading: { flex: 1, marginLeft: spacing.xs },
+  heading: { flex: 1, marginLeft: spacing.xs, textAlign: 'left' },
   title: { flex: 1, justifyContent: 'center', paddingHorizontal: MIN_TOUCH_SIZE },
   mark: { position: 'absolute', right: SCREEN_MARGIN, width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

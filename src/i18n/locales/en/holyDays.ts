@@ -10,11 +10,11 @@ export const holyDays: typeof tr.holyDays = {
   past: 'Past',
   gregorianDate: 'Gregorian',
   hijriDate: 'Hijri',
-  eveningNote: 'The night begins at the evening time of this day.',
+  eveningNote: 'The night begins at sunset on this date.',
   emptyTitle: 'No upcoming holy days',
   emptyMessage: 'Holy days appear here when the foundation updates its calendar.',
-  notFoundTitle: 'This day is not in the calendar',
-  notFoundMessage: 'The foundation may have removed it.',
+  notFoundTitle: 'Holy day not found',
+  notFoundMessage: 'It may have been removed from the calendar.',
   showAll: 'See holy days',
   names: {
     mevlid: 'Night of Mevlid',
@@ -30,7 +30,7 @@ export const holyDays: typeof tr.holyDays = {
     mevlid:
       'The 12th night of Rabi al-Awwal, which marks the birth of the Prophet Muhammad (peace be upon him).',
     regaib:
-      'The night before the first Friday of Rajab, and the first of the three holy months’ nights.',
+      'The night before the first Friday of Rajab, and the first holy night of the three holy months.',
     mirac:
       'The 27th night of Rajab, which marks the night journey and ascension of the Prophet Muhammad (peace be upon him).',
     berat: 'The 15th night of Shaban, traditionally spent in prayer and repentance.',

@@ -4,7 +4,7 @@ export const readings: typeof tr.readings = {
   untitled: 'Reading',
   sectionTitle: 'Section {{sectionNumber}}',
   heldSection: 'Your section: {{sectionNumber}}',
-  heldSections: 'Yours: {{otherNumbers}} and {{sectionNumber}}',
+  heldSections: 'Your sections: {{otherNumbers}} and {{sectionNumber}}',
   status: { completed: 'Completed', closed: 'Closed' },
   states: { free: 'Free', taken: 'Taken', finished: 'Finished' },
   counts: {

@@ -6,13 +6,13 @@ export const holyDays = {
   inDays_one: 'Yarın',
   inDays_other: '{{count}} gün sonra',
   past: 'Geçti',
-  gregorianDate: 'Miladi',
-  hijriDate: 'Hicri',
-  eveningNote: 'Gece, bu günün akşam vaktiyle başlar.',
+  gregorianDate: 'Miladî',
+  hijriDate: 'Hicrî',
+  eveningNote: 'Bu tarihi ertesi güne bağlayan gecedir; akşam ezanıyla başlar.',
   emptyTitle: 'Yaklaşan dinî gün yok',
   emptyMessage: 'Vakıf takvimi güncellediğinde dinî günler burada görünür.',
-  notFoundTitle: 'Bu gün takvimde yok',
-  notFoundMessage: 'Vakıf bu günü takvimden kaldırmış olabilir.',
+  notFoundTitle: 'Dinî gün bulunamadı',
+  notFoundMessage: 'Aradığınız gün takvimden kaldırılmış olabilir.',
   showAll: 'Dinî günlere bak',
   names: {
     mevlid: 'Mevlid Kandili',
@@ -25,9 +25,10 @@ export const holyDays = {
     sacrificeFeast: 'Kurban Bayramı',
   },
   descriptions: {
-    mevlid: 'Hz. Muhammed’in (s.a.v.) doğumunun anıldığı, Rebiülevvel ayının 12. gecesidir.',
-    regaib: 'Recep ayının ilk cuma gecesidir. Üç ayların ilk kandilidir.',
-    mirac: 'Hz. Muhammed’in (s.a.v.) İsrâ ve Miraç’ının anıldığı, Recep ayının 27. gecesidir.',
+    mevlid: 'Rebiülevvel ayının 12. gecesidir. Hz. Muhammed’in (s.a.v.) doğumu bu gece anılır.',
+    regaib: 'Recep ayının ilk cuma gecesi ve üç ayların ilk kandilidir.',
+    mirac:
+      'Recep ayının 27. gecesidir. Hz. Muhammed’in (s.a.v.) isra ve miraç yolculuğu bu gece anılır.',
     berat: 'Şaban ayının 15. gecesidir. Dua ve tövbeyle geçirilmesi gelenek olmuştur.',
     ramadanStart: 'Oruç ayının ilk günüdür. İlk teravih bir önceki akşam kılınır.',
     kadir:
