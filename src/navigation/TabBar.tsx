@@ -25,7 +25,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconGlyph> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dockShadow } = useTheme();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
 
   return (
@@ -33,7 +33,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <MiniPlayer />
       <View
         role="tablist"
-        style={[styles.bar, { backgroundColor: colors.cardBackground, paddingBottom }]}
+        style={[
+          styles.bar,
+          { backgroundColor: colors.cardBackground, boxShadow: dockShadow, paddingBottom },
+        ]}
       >
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -75,7 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: '0 -6px 24px rgba(6, 78, 59, 0.07)',
   },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xs },
   iconPill: {

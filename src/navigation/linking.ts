@@ -4,6 +4,8 @@ import type { RootRoutes } from './routes';
 export function createLinking(websiteUrl: string): LinkingOptions<RootRoutes> {
   return {
     prefixes: ['rahle://', websiteUrl],
+    // An id with an encoded slash would address another Firestore path.
+    filter: (url) => !/%2f/i.test(url),
     config: {
       // Puts the tabs under a linked screen, so that "back" stays in the app.
       initialRouteName: 'Tabs',
