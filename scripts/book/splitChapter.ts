@@ -10,7 +10,7 @@ import {
   visitNodes,
 } from './dom';
 
-export const MAX_CHAPTER_LENGTH = 40_000;
+const MAX_CHAPTER_LENGTH = 40_000;
 const MIN_PART_LENGTH = MAX_CHAPTER_LENGTH / 4;
 
 // A megabyte of image data counts as a full chapter, so a picture book opens quickly too.

@@ -12,7 +12,7 @@ export const acos = (ratio: number): number => Math.acos(ratio) / RADIANS_PER_DE
 export const atan2 = (y: number, x: number): number => Math.atan2(y, x) / RADIANS_PER_DEGREE;
 
 /** The great-circle distance, by the haversine formula. */
-export function getDistanceKm(from: Coordinates, to: Coordinates): number {
+function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =
     sin((to.latitude - from.latitude) / 2) ** 2 +
     cos(from.latitude) * cos(to.latitude) * sin((to.longitude - from.longitude) / 2) ** 2;

@@ -5,7 +5,7 @@ import { darkTheme, lightTheme } from '../../theme/colors';
 
 export const CARD_WIDTH = 360;
 export const CARD_HEIGHT = 450;
-export const GROUND_Y = 252;
+const GROUND_Y = 252;
 
 /** The card looks the same whichever theme its sender uses. */
 export const CARD_COLORS = {
