@@ -49,6 +49,16 @@ describe('savePosition', () => {
     expect(readChapters('ayse')).toEqual([2]);
   });
 
+  it('keeps a turn made during an upload although the device’s clock is behind', () => {
+    saveSyncedProgress(storage, 'ayse', [buildProgress({ updatedAt: Date.now() + 60_000 })]);
+    const uploadedProgress = savePosition(storage, userBook, buildPosition({ chapter: 2 }));
+    savePosition(storage, userBook, buildPosition({ chapter: 3 }));
+
+    saveSyncedProgress(storage, 'ayse', [uploadedProgress]);
+
+    expect(readChapters('ayse')).toEqual([3]);
+  });
+
   it('hides one user’s position from another user and from the guest', () => {
     savePosition(storage, userBook, buildPosition());
 

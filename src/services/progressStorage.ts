@@ -73,9 +73,12 @@ export function savePosition(
   { userId, bookId }: { userId: string | null; bookId: string },
   position: Position,
 ): ReadingProgress {
-  // With a slow clock, this device's navigation must still follow the one that it has seen.
-  const syncedAt = findProgress(readSyncedProgress(storage, userId), bookId)?.updatedAt ?? 0;
-  const progress = { ...position, bookId, updatedAt: Math.max(Date.now(), syncedAt + 1) };
+  const getUpdateTime = (records: ReadingProgress[]): number =>
+    findProgress(records, bookId)?.updatedAt ?? 0;
+  // With a slow clock, a navigation must still follow every one that this device has seen.
+  const isClockBehind = Date.now() <= getUpdateTime(readSyncedProgress(storage, userId));
+  const updatedAt = isClockBehind ? getUpdateTime(readProgress(storage, userId)) + 1 : Date.now();
+  const progress = { ...position, bookId, updatedAt };
   addUnsyncedProgress(storage, userId, progress);
   return progress;
 }
