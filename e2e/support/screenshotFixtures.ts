@@ -24,7 +24,7 @@ const MAX_HEIGHT = 4000;
  * Unlike a phone, it ignores `maxFontSizeMultiplier`.
  */
 function scaleText(fontScale: number): void {
-  const selector = ':is([dir="auto"], input, textarea):not([data-scaled])';
+  const selector = ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-scaled])';
   const sizes = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight };

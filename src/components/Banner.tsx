@@ -18,8 +18,10 @@ import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
 interface BannerProps {
-  /** Leads the message in bold. */
+  /** A bold line above the message. */
   title?: string;
+  /** A few words that follow the title on its line. */
+  titleDetail?: string;
   message?: string;
   tone?: Tone;
   icon?: IconGlyph;
@@ -30,6 +32,7 @@ interface BannerProps {
 
 export function Banner({
   title,
+  titleDetail,
   message,
   tone = 'accent',
   icon = tone === 'error' ? CircleAlert : Info,
@@ -48,25 +51,30 @@ export function Banner({
     >
       <Icon glyph={icon} color={foreground} size={20} />
       <Column isFlexible>
-        <Text variant="caption" color={foreground}>
-          {title && (
+        {!!title && (
+          <Text variant="caption" color={foreground}>
             <Text variant="captionStrong" color={foreground}>
               {title}
             </Text>
-          )}
-          {title && message && ' · '}
-          {message}
-        </Text>
+            {!!titleDetail && ` · ${titleDetail}`}
+          </Text>
+        )}
+        {!!message && (
+          <Text variant="caption" color={foreground}>
+            {message}
+          </Text>
+        )}
         {actions && (
-          <Row isWrapping style={styles.actions}>
+          <Row isWrapping gap="sm" style={styles.actions}>
             {actions.map(({ label, onPress }) => (
               <Touchable
                 key={label}
                 disabled={isBusy}
                 onPress={() => onPress()}
-                style={styles.action}
+                hitSlop={spacing.xs}
+                style={[styles.action, { backgroundColor: colors.cardBackground }]}
               >
-                <Text variant="captionStrong" color={foreground} style={styles.actionLabel}>
+                <Text variant="captionStrong" color={foreground}>
                   {label}
                 </Text>
               </Touchable>
@@ -107,9 +115,11 @@ export function OfflineBanner({ updatedAt, onRetry }: OfflineBannerProps): React
     return t('common.lastUpdate', { time });
   }
 
-  const message = updatedAt ? describeUpdate(updatedAt) : undefined;
+  const detail = updatedAt ? describeUpdate(updatedAt) : undefined;
   const actions = onRetry && [{ label: t('common.retry'), onPress: onRetry }];
-  return <Banner icon={WifiOff} title={t('common.offline')} message={message} actions={actions} />;
+  return (
+    <Banner icon={WifiOff} title={t('common.offline')} titleDetail={detail} actions={actions} />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -120,7 +130,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
   },
-  actions: { columnGap: spacing.xl, marginBottom: -spacing.sm },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  actions: { marginTop: spacing.xs, paddingVertical: spacing.xs },
+  action: {
+    // `hitSlop` supplies the rest of the touch target.
+    minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+  },
 });

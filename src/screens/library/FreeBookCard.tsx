@@ -81,7 +81,12 @@ export function FreeBookCard({ book }: { book: FreeBook }): ReactElement {
           <BookCover book={book} />
           <Column gap="md" isFlexible>
             <Column>
-              <Text variant="heading" numberOfLines={3} style={styles.label}>
+              <Text
+                variant="heading"
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
                 {book.title}
               </Text>
               <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.label}>

@@ -40,8 +40,8 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
       <SectionTitle title={t(`readings.holders.${state}`, { count: groupSections.length })} />
       <Card style={styles.group}>
         {groupSections.map(({ sectionNumber, isAssigned }) => (
-          <Row key={sectionNumber} accessible gap="md">
-            <Column isFlexible>
+          <Row key={sectionNumber} accessible isWrapping gap="sm" justify="space-between">
+            <Column style={styles.holder}>
               <Text variant="bodyStrong">
                 {holders.find((holder) => holder.sectionNumber === sectionNumber)?.name ??
                   t('readings.holders.erasedName')}
@@ -123,4 +123,4 @@ export function ReadingHoldersScreen({ route }: ScreenProps<'ReadingHolders'>): 
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.lg } });
+const styles = StyleSheet.create({ group: { gap: spacing.lg }, holder: { flexShrink: 1 } });
