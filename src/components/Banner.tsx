@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.field,
   },
-  actions: { marginTop: spacing.xs, paddingVertical: spacing.xs },
+  actions: { marginTop: spacing.sm, paddingVertical: spacing.xs },
   action: {
     // `hitSlop` supplies the rest of the touch target.
     minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,

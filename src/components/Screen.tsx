@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xxl,
   },
   footer: {
-    paddingTop: spacing.lg,
+    paddingTop: spacing.xl,
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -14,6 +14,7 @@ import { MissingBookState } from '../../components/library/MissingBookState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { CardSkeleton } from '../../components/Skeleton';
 import type { FreeBook } from '../../features/library/book';
 import { useBookDownload } from '../../hooks/library/useBookDownload';
 import { useFormatFileSize } from '../../hooks/library/useFormatFileSize';
@@ -77,7 +78,15 @@ export function FreeBookDetailScreen({ route }: ScreenProps<'FreeBookDetail'>): 
       }
       footer={query.data && <MainAction book={query.data} />}
     >
-      <QueryView query={query} skeleton={<BookHeadingSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <BookHeadingSkeleton />
+            <CardSkeleton />
+          </>
+        }
+      >
         {(book) => (book ? <BookDetails book={book} /> : <MissingBookState />)}
       </QueryView>
     </Screen>

@@ -97,7 +97,7 @@ export function BookReader({ book, userId, onError }: BookReaderProps): ReactEle
           <View
             style={[
               styles.notices,
-              { backgroundColor: theme.pageColor },
+              { backgroundColor: theme.pageColor, boxShadow: `0 -8px 12px 4px ${theme.pageColor}` },
               !hasControls && { marginBottom: insets.bottom },
             ]}
           >

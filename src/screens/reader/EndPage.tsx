@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   summary: { pointerEvents: 'none' },
-  buttons: { alignSelf: 'stretch' },
+  // Not the full width: a tap near the page's edge must not close the book.
+  buttons: { minWidth: 200 },
   cover: { marginBottom: spacing.lg },
 });
