@@ -175,9 +175,9 @@ it('erases the account of a sign-in that is deleted directly in Auth', async () 
   expect(await findTraces(user)).toEqual([`orders/${shippedOrderId}`, `users/${user.id}`]);
 });
 
-it('finishes the erasure of a deleted sign-in whose account is already marked', async () => {
+it('finishes an erasure that an earlier attempt at the Auth event only marked', async () => {
   const { user, shippedOrderId } = await createAccountWithData();
-  await markAccountDeleted(user.id, () => true);
+  await markAccountDeleted(user.id, () => true, 'deletedSignIn');
 
   await adminAuth.deleteUser(user.id);
 

@@ -27,6 +27,7 @@ const PERSONAL_COLLECTIONS = [
 export async function markAccountDeleted(
   userId: string,
   canDelete: (profile: DocumentSnapshot) => boolean,
+  erasureCause: 'request' | 'deletedSignIn' = 'request',
 ): Promise<void> {
   const reference = firestore.doc(`users/${userId}`);
   await firestore.runTransaction(async (transaction) => {
@@ -37,6 +38,7 @@ export async function markAccountDeleted(
     transaction.update(reference, {
       status: 'deleted',
       isErasurePending: true,
+      erasureCause,
       isMember: false,
       isStaff: false,
     });
@@ -110,9 +112,10 @@ export async function eraseAccountOfDeletedSignIn(userId: string): Promise<void>
   if (await findAuthUser({ uid: userId })) {
     return;
   }
-  await markAccountDeleted(userId, () => true);
+  await markAccountDeleted(userId, () => true, 'deletedSignIn');
   const profile = await firestore.doc(`users/${userId}`).get();
-  if (profile.get('isErasurePending')) {
+  // The scheduled job deletes sign-ins too, and finishes those erasures itself.
+  if (profile.get('erasureCause') === 'deletedSignIn') {
     await eraseAccount(userId);
   }
 }
