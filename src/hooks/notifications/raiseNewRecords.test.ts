@@ -14,7 +14,7 @@ const readingRecord = buildNotificationRecord({
 
 let services;
 
-const raise = (...records) => raiseNewRecords(services, 'user', records);
+const raiseRecords = (...records) => raiseNewRecords(services, 'user', records);
 const listDisplayedIds = () => services.localNotifications.getState().displayed.map(({ id }) => id);
 
 beforeEach(() => {
@@ -28,14 +28,14 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 it('raises each record once, however often it is seen', async () => {
-  await Promise.all([raise(orderRecord), raise(orderRecord)]);
-  await raise(readingRecord, orderRecord);
+  await Promise.all([raiseRecords(orderRecord), raiseRecords(orderRecord)]);
+  await raiseRecords(readingRecord, orderRecord);
 
   expect(listDisplayedIds()).toEqual(['order', 'reading']);
 });
 
 it('does not raise a record that was read on another device', async () => {
-  await raise({ ...orderRecord, isRead: true });
+  await raiseRecords({ ...orderRecord, isRead: true });
 
   expect(listDisplayedIds()).toEqual([]);
 });
@@ -46,7 +46,7 @@ it.each([
 ])('with the %s toggle off, raises only the %s record', async (disabledType, expectedId) => {
   changeNotificationSettings({ [disabledType]: false });
 
-  await raise(readingRecord, orderRecord);
+  await raiseRecords(readingRecord, orderRecord);
 
   expect(listDisplayedIds()).toEqual([expectedId]);
 });
@@ -54,9 +54,9 @@ it.each([
 it('drops a record that is first seen in quiet hours', async () => {
   changeNotificationSettings({ quietStart: '22:00', quietEnd: '06:00' });
 
-  await raise(orderRecord);
+  await raiseRecords(orderRecord);
   jest.setSystemTime(getLocalInstant('2027-01-11', '10:00'));
-  await raise(orderRecord);
+  await raiseRecords(orderRecord);
 
   expect(listDisplayedIds()).toEqual([]);
 });

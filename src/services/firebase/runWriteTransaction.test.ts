@@ -7,7 +7,7 @@ jest.mock('firebase/firestore', () => ({ runTransaction: jest.fn() }));
 
 const client = { isOnline: () => true };
 const commit = jest.fn();
-const stall = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -34,7 +34,7 @@ it('refuses a write while the device is offline', async () => {
 });
 
 it('reports a stalled read as unreachable', async () => {
-  const error = await getErrorAfterTimeout(runWriteTransaction(client, stall));
+  const error = await getErrorAfterTimeout(runWriteTransaction(client, createPendingPromise));
 
   expect(error.code).toBe('unreachable');
 });
@@ -48,7 +48,7 @@ it('sends no commit when the read answers after the timeout', async () => {
 });
 
 it('reports a commit without an answer as unconfirmed', async () => {
-  commit.mockImplementation(stall);
+  commit.mockImplementation(createPendingPromise);
 
   const error = await getErrorAfterTimeout(runWriteTransaction(client, async () => {}));
 
