@@ -11,7 +11,6 @@ export const common: typeof tr.common = {
   share: 'Share',
   refresh: 'Refresh',
   retry: 'Try again',
-  search: 'Search',
   clear: 'Clear',
   clearSearch: 'Clear search',
   loading: 'Loading',

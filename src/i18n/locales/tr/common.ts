@@ -9,7 +9,6 @@ export const common = {
   share: 'Paylaş',
   refresh: 'Yenile',
   retry: 'Yeniden dene',
-  search: 'Ara',
   clear: 'Temizle',
   clearSearch: 'Aramayı temizle',
   loading: 'Yükleniyor',
