@@ -181,3 +181,16 @@ test('inbox', async ({ openDevice, capture, t }) => {
   await expect(device.page.getByText(t('common.offline')).last()).toBeVisible();
   await capture('inbox-offline');
 });
+
+test('resolved inbox', async ({ openDevice, capture, t }) => {
+  await saveFeedback({ sender: user, text: 'Kitaplıkta çocuklar için de eser bulunabilir mi?' });
+  const device = await openDevice({ user: staff, path: '/profile' });
+  const { page } = device;
+  await openStaffScreen(device, 'inbox');
+  await getButton(page, t('account.inbox.resolve')).click();
+  await expect(page.getByText(t('account.inbox.open.emptyTitle'))).toBeVisible();
+
+  await page.getByText(t('account.inbox.resolved.label'), { exact: true }).click();
+  await expect(getButton(page, t('account.inbox.reopen'))).toBeVisible();
+  await capture('inbox-resolved');
+});

@@ -28,6 +28,11 @@ test('store', async ({ openDevice, capture, t }) => {
   await getVisibleText(device, t('orders.store.soldOut')).waitFor();
   await capture('store');
 
+  await clickButton(device.page, t('orders.store.soldOut'));
+  await getVisibleText(device, t('errors.bookSoldOut')).waitFor();
+  await capture('book-sold-out');
+  await clickButton(device.page, t('common.back'));
+
   await clickButton(device.page, 'Süleyman Çelebi');
   await getVisibleText(device, t('orders.terms.delivery')).waitFor();
   await capture('book', FULL_HEIGHT);
@@ -97,7 +102,7 @@ test('my orders', async ({ openDevice, capture, t }) => {
   await clickButton(page, t('orders.withdrawal.title'));
   await getVisibleText(device, t('orders.withdrawal.send')).waitFor();
   await capture('withdrawal-sheet');
-  await clickButton(page, t('common.cancel'));
+  await clickButton(page, t('orders.withdrawal.keepOrder'));
 
   await clickButton(page, t('orders.detail.contract'));
   await getVisibleText(device, 'Ön bilgilendirme formu').waitFor();

@@ -93,7 +93,7 @@ export function AboutScreen(): ReactElement {
         <Card key={licence} hasRows>
           <LicenceRow title={licence} subtitle={t('account.about.licenceText')} licence={licence} />
           <Text variant="caption" color="secondaryText" style={styles.libraryNames}>
-            {names.join(', ')}
+            {names.join('\n')}
           </Text>
         </Card>
       ))}
@@ -103,5 +103,5 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.lg },
-  libraryNames: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  libraryNames: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md, lineHeight: 24 },
 });

@@ -16,8 +16,8 @@ export function ProfileCard({ user }: { user: CurrentUser }): ReactElement {
   return (
     <Card background="brand">
       <Row gap="lg">
-        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.accentTint }]}>
-          <Text variant="title" color="accent" allowFontScaling={false}>
+        <View aria-hidden style={[styles.avatar, { backgroundColor: colors.secondaryTextOnBrand }]}>
+          <Text variant="title" color="brand" allowFontScaling={false}>
             {user.initials}
           </Text>
         </View>

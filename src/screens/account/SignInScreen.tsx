@@ -47,18 +47,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       secondaryActions={
         <>
           <Button
-            variant="text"
-            label={t('account.signIn.withCode')}
-            onPress={() => openWithEmail('RequestSignInCode')}
-          />
-          <Text color="secondaryText" align="center" style={styles.registerPrompt}>
-            {t('account.signIn.noAccount')}
-          </Text>
-          <Button
             variant="secondary"
             icon={UserPlus}
             label={t('account.signIn.register')}
             onPress={() => openWithEmail('Register')}
+          />
+          <Button
+            variant="text"
+            label={t('account.signIn.withCode')}
+            onPress={() => openWithEmail('RequestSignInCode')}
           />
         </>
       }
@@ -103,5 +100,4 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  registerPrompt: { marginTop: spacing.sm },
 });

@@ -48,18 +48,20 @@ function StepLabels({ step, order }: { step: TimelineStep; order: Order }): Reac
   return (
     <>
       <Text variant="bodyStrong">{name}</Text>
-      <Row isWrapping>
-        <Text variant="caption" color="secondaryText">
-          {formatDate(step.reachedAt, 'dayMonthTime')}
-          {trackingCode && ` · ${t('orders.timeline.trackingCode')} `}
-        </Text>
-        {/* Its own element, because iOS copies a selectable text only as a whole. */}
-        {trackingCode && (
+      <Text variant="caption" color="secondaryText">
+        {formatDate(step.reachedAt, 'dayMonthTime')}
+      </Text>
+      {!!trackingCode && (
+        <Row isWrapping gap="xs">
+          <Text variant="caption" color="secondaryText">
+            {t('orders.timeline.trackingCode')}
+          </Text>
+          {/* Its own element, because iOS copies a selectable text only as a whole. */}
           <Text selectable variant="captionStrong" style={styles.trackingCode}>
             {trackingCode}
           </Text>
-        )}
-      </Row>
+        </Row>
+      )}
     </>
   );
 }

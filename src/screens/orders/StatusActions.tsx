@@ -72,6 +72,7 @@ export function StatusActions({ order }: { order: Order }): ReactElement {
         title={t(`orders.staff.actions.${status}.question`)}
         message={t(`orders.staff.actions.${status}.message`)}
         confirmLabel={t(`orders.staff.actions.${status}.confirm`)}
+        cancelLabel={status === 'cancelled' ? t('orders.staff.keepOrder') : undefined}
         isDestructive={status === 'cancelled'}
         isPending={statusChange.isPending}
         error={statusChange.error}

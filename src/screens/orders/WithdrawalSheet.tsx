@@ -38,6 +38,7 @@ export function WithdrawalSheet({ orderId, isOpen, onClose }: WithdrawalSheetPro
       title={t('orders.withdrawal.title')}
       message={t('orders.withdrawal.explanation')}
       confirmLabel={t('orders.withdrawal.send')}
+      cancelLabel={t('orders.withdrawal.keepOrder')}
       isDestructive
       isPending={notice.isPending}
       error={notice.error}

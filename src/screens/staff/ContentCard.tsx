@@ -40,13 +40,15 @@ export function ContentCard({
   return (
     <Card onPress={onPress} style={styles.card}>
       {leading}
-      <Column isFlexible gap="xs" align="flex-start">
-        <Text variant={titleVariant} numberOfLines={3}>
-          {title}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+      <Column isFlexible gap="sm" align="flex-start">
+        <Column gap="xs" align="flex-start">
+          <Text variant={titleVariant} numberOfLines={4}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
         {statusBadge}
       </Column>
       <Icon glyph={ChevronRight} color="secondaryText" size={20} />

@@ -16,10 +16,9 @@ export const account: typeof tr.account = {
   signIn: {
     title: 'Sign in',
     introduction: 'Sign in to join readings and order books.',
-    noAccount: 'New to Rahle?',
     register: 'Create an account',
-    withCode: 'Use an e-mailed code',
-    forgotPassword: 'I forgot my password',
+    withCode: 'Use a code sent by e-mail',
+    forgotPassword: 'Forgot password?',
   },
   register: {
     title: 'New account',
@@ -30,7 +29,7 @@ export const account: typeof tr.account = {
       'I give my explicit consent for data that may reveal my religious belief and foundation membership (group readings, reading history and orders) to be processed for these services and stored on servers abroad.',
     completeTitle: 'Finish registering',
     completeIntroduction:
-      'Your registration with {{email}} was interrupted. Confirm your details to finish it.',
+      'Your registration with {{email}} was interrupted. Confirm your details to continue.',
     completeSubmit: 'Finish registration',
   },
   resetPassword: {

@@ -102,6 +102,7 @@ export const orders: typeof tr.orders = {
       'This tells the seller that you no longer want the order. You do not need to give a reason. Anything you paid is refunded within 14 days.',
     deadline: 'Until {{date}}',
     note: 'Your note',
+    keepOrder: 'Keep my order',
     send: 'Send the withdrawal notice',
     received: 'Withdrawal notice received',
     nextSteps:
@@ -120,6 +121,7 @@ export const orders: typeof tr.orders = {
     withdrawalReceived: 'The buyer has withdrawn',
     refundDue: 'Any payment must be refunded by {{date}}.',
     trackingCode: 'Tracking number',
+    keepOrder: 'No, keep it',
     statusChanged: 'Order status updated',
     actions: {
       confirmed: {

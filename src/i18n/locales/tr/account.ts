@@ -16,7 +16,6 @@ export const account = {
   signIn: {
     title: 'Giriş',
     introduction: 'Hatimlere katılmak ve kitap sipariş etmek için giriş yapın.',
-    noAccount: 'Hesabınız yok mu?',
     register: 'Yeni hesap oluştur',
     withCode: 'E-posta koduyla gir',
     forgotPassword: 'Şifremi unuttum',

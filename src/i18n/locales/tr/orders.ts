@@ -101,6 +101,7 @@ export const orders = {
       'Siparişten vazgeçtiğinizi satıcıya bildirin; gerekçe göstermeniz gerekmez. Ödediğiniz tutar 14 gün içinde geri ödenir.',
     deadline: 'Son gün {{date}}',
     note: 'Notunuz',
+    keepOrder: 'Siparişim kalsın',
     send: 'Cayma bildirimini gönder',
     received: 'Cayma bildiriminiz alındı',
     nextSteps:
@@ -118,6 +119,7 @@ export const orders = {
     withdrawalReceived: 'Alıcı cayma bildirdi',
     refundDue: 'Ödeme alındıysa en geç {{date}} tarihinde geri ödenmelidir.',
     trackingCode: 'Kargo takip numarası',
+    keepOrder: 'Hayır, iptal etme',
     statusChanged: 'Sipariş durumu güncellendi',
     actions: {
       confirmed: {
