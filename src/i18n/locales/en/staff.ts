@@ -49,7 +49,7 @@ export const staff: typeof tr.staff = {
     paidHint: 'Ordered from the store',
     free: 'Free book',
     freeHint: 'Downloaded and read in the app',
-    freeVersion: 'Free · version {{version}}',
+    freeVersion: 'Free · version\u00A0{{version}}',
     bookTitle: 'Title',
     author: 'Author',
     description: 'Description',

@@ -46,7 +46,7 @@ export const staff = {
     paidHint: 'Mağazadan sipariş edilir',
     free: 'Ücretsiz kitap',
     freeHint: 'İndirilip uygulamada okunur',
-    freeVersion: 'Ücretsiz · {{version}}. sürüm',
+    freeVersion: 'Ücretsiz · {{version}}.\u00A0sürüm',
     bookTitle: 'Kitabın adı',
     author: 'Yazar',
     description: 'Tanıtım yazısı',
