@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/v2/https';
 import { userProfileSchema, type CurrentUser } from '../../../src/features/account/userProfile';
 import { AppError } from '../../../src/features/common/appError';
@@ -6,19 +7,24 @@ import { firestore, parseDocument } from './database';
 
 const ROLE_CLAIMS = { member: 'isMember', staff: 'isStaff' } as const;
 
-/**
- * Returns the caller's profile, or throws if the caller lacks `role`. An ID token keeps a
- * revoked claim for up to an hour, so the profile must confirm the claim.
- */
-export async function authorizeCaller(
-  request: CallableRequest,
-  role: Exclude<Role, 'guest'>,
-): Promise<CurrentUser> {
+type SignedInRole = Exclude<Role, 'guest'>;
+
+/** The caller's verified ID token. It can outlive both a role and the account. */
+export type Credentials = NonNullable<CallableRequest['auth']>;
+
+export function requireCredentials(request: CallableRequest): Credentials {
   if (!request.auth) {
-    throw new AppError('signInRequired', `role ${role} is required, received no ID token`);
+    throw new AppError('signInRequired', 'an ID token is required, received none');
   }
-  const { uid, token } = request.auth;
-  const snapshot = await firestore.doc(`users/${uid}`).get();
+  return request.auth;
+}
+
+/** Returns the caller, or throws unless both the token and the profile in `snapshot` have `role`. */
+export function confirmCaller(
+  { uid, token }: Credentials,
+  snapshot: DocumentSnapshot,
+  role: SignedInRole,
+): CurrentUser {
   if (!snapshot.exists || snapshot.get('status') === 'deleted') {
     throw new AppError('signInRequired', `user ${uid} has no active profile`);
   }
@@ -29,4 +35,12 @@ export async function authorizeCaller(
   // A client can change its address in Auth, and mail goes to the one on the profile.
   const isEmailVerified = token.email_verified === true && token.email === profile.email;
   return { ...profile, isEmailVerified };
+}
+
+export async function authorizeCaller(
+  request: CallableRequest,
+  role: SignedInRole,
+): Promise<CurrentUser> {
+  const credentials = requireCredentials(request);
+  return confirmCaller(credentials, await firestore.doc(`users/${credentials.uid}`).get(), role);
 }

@@ -14,7 +14,7 @@ import {
   type CallableContract,
   type Role,
 } from '../../../src/features/common/callableContract';
-import { authorizeCaller } from './authorizeCaller';
+import { authorizeCaller, requireCredentials, type Credentials } from './authorizeCaller';
 
 type Caller<RequiredRole extends Role> = RequiredRole extends 'guest' ? null : CurrentUser;
 
@@ -41,6 +41,17 @@ function toHttpsError({ code, message, values }: AppError): HttpsError {
   });
 }
 
+function createEndpoint(
+  handleRequest: (request: CallableRequest) => Promise<unknown>,
+  options: CallableOptions = {},
+): CallableFunction<unknown, unknown> {
+  return onCall({ region: FUNCTIONS_REGION, ...options }, (request) =>
+    handleRequest(request).catch((error: unknown) => {
+      throw error instanceof AppError ? toHttpsError(error) : error;
+    }),
+  );
+}
+
 /**
  * Implements a contract: checks the caller's role, parses the input, and sends an `AppError`
  * to the app with its code. A `guest` handler gets no profile; it can read `request.auth`.
@@ -56,16 +67,26 @@ export function createCallable<
     caller: Caller<RequiredRole>,
     request: CallableRequest,
   ) => Promise<z.output<Output>> | z.output<Output>,
-  options: CallableOptions = {},
+  options?: CallableOptions,
 ): CallableFunction<unknown, unknown> {
   const role: Role = contract.role;
-  return onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
-    try {
-      const caller = role === 'guest' ? null : await authorizeCaller(request, role);
-      const input = parseInput(contract.input, request.data);
-      return await handleCall(input, caller as Caller<RequiredRole>, request);
-    } catch (error) {
-      throw error instanceof AppError ? toHttpsError(error) : error;
-    }
+  return createEndpoint(async (request) => {
+    const caller = role === 'guest' ? null : await authorizeCaller(request, role);
+    const input = parseInput(contract.input, request.data);
+    return handleCall(input, caller as Caller<RequiredRole>, request);
+  }, options);
+}
+
+/**
+ * For a handler whose transaction reads the caller's profile anyway. It gets only the
+ * credentials, and must pass that profile to `confirmCaller`; this saves a round trip.
+ */
+export function createCredentialsCallable<Input extends z.ZodType, Output extends z.ZodType>(
+  contract: CallableContract<Input, Output, 'user'>,
+  handleCall: (input: z.output<Input>, credentials: Credentials) => Promise<z.output<Output>>,
+): CallableFunction<unknown, unknown> {
+  return createEndpoint(async (request) => {
+    const credentials = requireCredentials(request);
+    return handleCall(parseInput(contract.input, request.data), credentials);
   });
 }

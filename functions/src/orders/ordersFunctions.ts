@@ -3,14 +3,14 @@ import {
   placeOrderContract,
   sendWithdrawalNoticeContract,
 } from '../../../src/features/orders/orderContracts';
-import { createCallable } from '../common/createCallable';
+import { createCallable, createCredentialsCallable } from '../common/createCallable';
 import { changeOrderStatus } from './changeOrderStatus';
 import { placeOrder } from './placeOrder';
 import { sendWithdrawalNotice } from './sendWithdrawalNotice';
 
 export function createOrdersFunctions(): object {
   return {
-    placeOrder: createCallable(placeOrderContract, placeOrder),
+    placeOrder: createCredentialsCallable(placeOrderContract, placeOrder),
     changeOrderStatus: createCallable(changeOrderStatusContract, changeOrderStatus),
     sendWithdrawalNotice: createCallable(sendWithdrawalNoticeContract, sendWithdrawalNotice),
   };

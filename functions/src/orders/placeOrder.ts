@@ -1,5 +1,4 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import type { CurrentUser } from '../../../src/features/account/userProfile';
 import { AppError } from '../../../src/features/common/appError';
 import { FOUNDATION_SETTINGS_PATH } from '../../../src/features/foundation/foundationSettings';
 import { bookSchema } from '../../../src/features/library/book';
@@ -10,6 +9,7 @@ import {
   assertOfferUnchanged,
   assertVerifiedEmail,
 } from '../../../src/features/orders/orderChecks';
+import { confirmCaller, type Credentials } from '../common/authorizeCaller';
 import { firestore, parseDocument } from '../common/database';
 import { queueMail } from '../mail/queueMail';
 import { buildOrderDocument, ORDER_COUNTER_PATH } from './orderDocument';
@@ -41,17 +41,16 @@ async function readSnapshots(
 async function createOrder(
   transaction: Transaction,
   input: PlaceOrderInput,
-  buyer: CurrentUser,
+  credentials: Credentials,
 ): Promise<string> {
   const { orderId, bookId, details, language } = input;
   const [snapshots, unconfirmedOrders] = await Promise.all([
-    readSnapshots(transaction, input, buyer.id),
-    queryUnconfirmedOrders(buyer.id).get(),
+    readSnapshots(transaction, input, credentials.uid),
+    queryUnconfirmedOrders(credentials.uid).get(),
   ]);
-  // Checked again here, or an order could be written after the account's erasure has passed.
-  if (snapshots.profile.get('status') === 'deleted') {
-    throw new AppError('signInRequired', `user ${buyer.id} is deleted`);
-  }
+  // Confirmed in the transaction, or an order could be written after the account's erasure.
+  const buyer = confirmCaller(credentials, snapshots.profile, 'user');
+  assertVerifiedEmail(buyer);
   if (snapshots.order.exists) {
     if (snapshots.order.get('userId') !== buyer.id) {
       throw new AppError('permissionDenied', `order ${orderId} belongs to another user`);
@@ -84,11 +83,10 @@ async function createOrder(
 
 export async function placeOrder(
   input: PlaceOrderInput,
-  buyer: CurrentUser,
+  credentials: Credentials,
 ): Promise<{ orderNumber: string }> {
-  assertVerifiedEmail(buyer);
   const orderNumber = await firestore.runTransaction((transaction) =>
-    createOrder(transaction, input, buyer),
+    createOrder(transaction, input, credentials),
   );
   return { orderNumber };
 }
