@@ -6,7 +6,10 @@ import { DAY_MS, getUtcDate, MINUTE_MS } from '../../../src/features/common/date
 dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
 
-/** A zone's offsets by day. A lookup costs more than a day's astronomy, so each is made once. */
+/** No zone keeps an offset for fewer days than this, so equal samples have no change between. */
+const SAMPLE_INTERVAL_DAYS = 7;
+
+/** A zone's offsets by day. A lookup costs more than a day's astronomy, so it makes few. */
 export class CityClock {
   private readonly offsetsByDayNumber = new Map<number, number>();
 
@@ -14,11 +17,10 @@ export class CityClock {
 
   /** The offset at 12:00 UTC of a day. */
   getUtcOffsetMinutes(dayNumber: number): number {
-    const offset =
-      this.offsetsByDayNumber.get(dayNumber) ??
-      dayjs.tz((dayNumber + 0.5) * DAY_MS, this.timezone).utcOffset();
-    this.offsetsByDayNumber.set(dayNumber, offset);
-    return offset;
+    const intervalStart = dayNumber - (dayNumber % SAMPLE_INTERVAL_DAYS);
+    const startOffset = this.lookUpOffset(intervalStart);
+    const isConstant = startOffset === this.lookUpOffset(intervalStart + SAMPLE_INTERVAL_DAYS);
+    return isConstant ? startOffset : this.lookUpOffset(dayNumber);
   }
 
   /** The instant at which a day begins in the zone. */
@@ -28,5 +30,13 @@ export class CityClock {
     return hasOffsetChanged
       ? dayjs.tz(getUtcDate(dayNumber * DAY_MS), this.timezone).valueOf()
       : dayNumber * DAY_MS - offset * MINUTE_MS;
+  }
+
+  private lookUpOffset(dayNumber: number): number {
+    const offset =
+      this.offsetsByDayNumber.get(dayNumber) ??
+      dayjs.tz((dayNumber + 0.5) * DAY_MS, this.timezone).utcOffset();
+    this.offsetsByDayNumber.set(dayNumber, offset);
+    return offset;
   }
 }
