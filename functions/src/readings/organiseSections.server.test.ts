@@ -122,8 +122,8 @@ describe('setAssignedSectionState', () => {
 });
 
 describe('releaseSectionAsOrganiser', () => {
-  function releaseSection(readingId: string) {
-    const input = { readingId, sectionNumber: 5 };
+  function releaseSection(readingId: string, takenBy: string | null = holder.id) {
+    const input = { readingId, sectionNumber: 5, takenBy };
     return callFunction(organiser.client, releaseSectionAsOrganiserContract, input);
   }
 
@@ -152,11 +152,19 @@ describe('releaseSectionAsOrganiser', () => {
     await expect(releaseSection(readingId)).rejects.toMatchObject({ code: 'sectionChanged' });
   });
 
+  it('refuses a section that has changed hands since the organiser saw it', async () => {
+    const readingId = await storeOwnReading({ holdings: [{ holder, taken: [5] }] });
+
+    const call = releaseSection(readingId, 'previous-holder');
+
+    await expect(call).rejects.toMatchObject({ code: 'sectionChanged' });
+  });
+
   it('frees an assigned section and deletes its name, before the due date too', async () => {
     const holdings = [{ holder: ASSIGNEE, taken: [5] }];
     const readingId = await storeOwnReading({ dueDate: getDateInDays(1), holdings });
 
-    await releaseSection(readingId);
+    await releaseSection(readingId, null);
 
     expect(await adminFirestore.doc(`readings/${readingId}`).listCollections()).toEqual([]);
   });

@@ -87,11 +87,20 @@ export function setAssignedSectionState(
   });
 }
 
-export function releaseSectionAsOrganiser(key: SectionKey, caller: UserProfile): Promise<null> {
+export function releaseSectionAsOrganiser(
+  { takenBy, ...key }: SectionKey & Pick<Section, 'takenBy'>,
+  caller: UserProfile,
+): Promise<null> {
   return changeSection(key, caller, (change) => {
     const { transaction, reading, section, sectionReference, assigneeReference } = change;
     if (section.state === 'finished') {
       throw new AppError('sectionChanged', `section ${key.sectionNumber} is finished`);
+    }
+    if (section.state === 'taken' && section.takenBy !== takenBy) {
+      throw new AppError(
+        'sectionChanged',
+        `section ${key.sectionNumber} is not held by ${takenBy}`,
+      );
     }
     if (section.takenBy !== null) {
       if (!canReleaseOthers(reading, getTurkeyDate(Date.now()))) {

@@ -113,6 +113,9 @@ export const setAssignedSectionStateContract = defineCallable({
 export const releaseSectionAsOrganiserContract = defineCallable({
   name: 'releaseSectionAsOrganiser',
   role: 'user',
-  input: sectionKeySchema,
+  input: sectionKeySchema.extend({
+    /** The holder that the organiser saw; null for an assigned section. */
+    takenBy: z.string().nullable(),
+  }),
   output: z.null(),
 });

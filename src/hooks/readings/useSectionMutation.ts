@@ -51,7 +51,10 @@ function sendCommand(
     case 'release':
       return isOwn
         ? releaseSection(client, request)
-        : callFunction(client, releaseSectionAsOrganiserContract, key);
+        : callFunction(client, releaseSectionAsOrganiserContract, {
+            ...key,
+            takenBy: command.section.takenBy,
+          });
   }
 }
 
