@@ -32,6 +32,10 @@ test('lists', async ({ openDevice, t, capture }) => {
   await expect(page.getByText('Berat Kandili hatmi')).toBeVisible();
   await capture('list-open');
 
+  await page.getByRole('tab', { name: t('readings.list.joined.label') }).click();
+  await expect(page.getByText('Berat Kandili hatmi')).toBeVisible();
+  await capture('list-joined');
+
   await page.getByRole('tab', { name: t('readings.list.ended.label') }).click();
   await expect(page.getByText(t('readings.status.completed'))).toBeVisible();
   await capture('list-ended');
@@ -139,6 +143,9 @@ test('new reading', async ({ openDevice, t, capture }) => {
   await page.getByRole('button', { name: t('readings.form.create') }).click();
   await expect(page.getByText(t('errors.invalidIntention'))).toBeVisible();
   await capture('form-errors');
+
+  await page.getByRole('button', { name: t('common.chooseDate') }).click();
+  await capture('form-due-date');
 });
 
 test('closed, erased and missing readings', async ({ openDevice, t, capture }) => {

@@ -18,7 +18,6 @@ import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { DayTable, ROW_INSET } from './DayTable';
 import { ShareCardSheet } from './ShareCardSheet';
 
-const SHORT_DATE_FORMATS = ['day', 'shortMonth', 'shortWeekday'] as const;
 const ICON_SIZE = 18;
 const TIME_COLUMN_WIDTH = 60;
 const TIME_COLUMN_SHARE = 0.185;
@@ -71,7 +70,7 @@ function ImsakiyeRow({ day, isToday, onPress }: ImsakiyeRowProps): ReactElement 
     imsak: day.times.imsak,
     iftar: day.times.evening,
   });
-  const shortDate = SHORT_DATE_FORMATS.map((format) => formatDate(day.date, format)).join(' ');
+  const shortDate = formatDate(day.date, 'shortDate');
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>

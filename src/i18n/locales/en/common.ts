@@ -51,7 +51,7 @@ export const common: typeof tr.common = {
     dateTime: 'D MMMM YYYY, HH:mm',
     day: 'D',
     month: 'MMMM',
-    shortMonth: 'MMM',
+    shortDate: 'ddd D MMM',
     monthYear: 'MMMM YYYY',
     shortWeekday: 'ddd',
   },

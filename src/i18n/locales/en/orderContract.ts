@@ -27,7 +27,7 @@ export const orderContract: typeof tr.orderContract = {
     },
     delivery: {
       heading: 'Delivery',
-      text: 'Delivery is by courier, to addresses in Turkey only, within 30 days of the order.',
+      text: 'Delivery is by courier, to addresses in Türkiye only, within 30 days of the order.',
     },
     withdrawal: {
       heading: 'Right of withdrawal',
@@ -51,7 +51,7 @@ export const orderContract: typeof tr.orderContract = {
     },
     subject: {
       heading: '2. Subject',
-      text: 'The contract covers the sale and delivery of {{quantity}} × “{{bookTitle}}” for {{total}}, including VAT and delivery. Turkey’s Consumer Protection Law and Distance Contracts Regulation apply.',
+      text: 'The contract covers the sale and delivery of {{quantity}} × “{{bookTitle}}” for {{total}}, including VAT and delivery. Türkiye’s Consumer Protection Law and Distance Contracts Regulation apply.',
     },
     sellerDuties: {
       heading: '3. The seller’s duties',

@@ -49,7 +49,7 @@ export const common = {
     dateTime: 'D MMMM YYYY, HH:mm',
     day: 'D',
     month: 'MMMM',
-    shortMonth: 'MMM',
+    shortDate: 'D MMM ddd',
     monthYear: 'MMMM YYYY',
     shortWeekday: 'ddd',
   },
