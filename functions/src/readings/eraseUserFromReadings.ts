@@ -15,7 +15,10 @@ async function eraseMatches(
   erase: (snapshot: QueryDocumentSnapshot) => Promise<void>,
 ): Promise<void> {
   const { docs } = await query.limit(ERASURE_PAGE_SIZE).get();
-  await Promise.all(docs.map(erase));
+  // One at a time: concurrent transactions with queries abort each other and back off.
+  for (const snapshot of docs) {
+    await erase(snapshot);
+  }
   if (docs.length === ERASURE_PAGE_SIZE) {
     await eraseMatches(query, erase);
   }
