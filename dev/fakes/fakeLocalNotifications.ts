@@ -54,7 +54,7 @@ export function createFakeLocalNotifications(
     return state.scheduled.filter(({ id }) => !ids.includes(id));
   }
 
-  function display(notification: LocalNotification): void {
+  function displayNotification(notification: LocalNotification): void {
     if (state.isGranted && !state.blockedTypes.includes(notification.type)) {
       updateState({ displayed: [...state.displayed, notification] });
       onDisplay?.(notification);
@@ -74,7 +74,7 @@ export function createFakeLocalNotifications(
       for (const notification of state.scheduled) {
         if (notification.deliverAt <= Date.now()) {
           updateState({ scheduled: listScheduledExcept([notification.id]) });
-          display(notification);
+          displayNotification(notification);
         }
       }
     },
@@ -100,7 +100,7 @@ export function createFakeLocalNotifications(
       updateState({ scheduled: [...keptNotifications, ...notifications] });
     },
     cancelScheduled: async (ids) => updateState({ scheduled: listScheduledExcept(ids) }),
-    display: async (notification) => display(notification),
+    display: async (notification) => displayNotification(notification),
     removeAll: async (types) =>
       updateState({
         scheduled: state.scheduled.filter(({ type }) => !types.includes(type)),

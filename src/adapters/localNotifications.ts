@@ -78,7 +78,7 @@ function setUpChannels(getName: (type: NotificationType) => string): Promise<voi
   );
 }
 
-async function schedule(notifications: PlannedNotification[]): Promise<void> {
+async function scheduleNotifications(notifications: PlannedNotification[]): Promise<void> {
   // Without the permission, notifee skips an exact alarm and still resolves.
   const alarmType = (await getAccess()).canScheduleExactly
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
@@ -145,7 +145,7 @@ export function createLocalNotifications(): LocalNotifications {
   return {
     getAccess,
     setUpChannels,
-    schedule,
+    schedule: scheduleNotifications,
     listScheduled,
     removeAll,
     cancelScheduled: (ids) => notifee.cancelTriggerNotifications(ids),
