@@ -35,5 +35,5 @@ test('signed in, with a city and a reading', async ({ openDevice, capture, t }) 
   const device = await openDevice({ user: testLogins.user, storage: createCityStorage('tr-34') });
   await device.page.getByRole('button', { name: t('sayings.addFavourite') }).waitFor();
   await device.page.getByRole('progressbar').last().waitFor({ state: 'detached' });
-  await capture('signed-in', { isFullHeight: true });
+  await capture('signed-in');
 });

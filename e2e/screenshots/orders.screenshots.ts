@@ -13,7 +13,7 @@ import {
   openStore,
   submitOrderForm,
 } from '../support/checkout';
-import { clickButton, getVisibleText } from '../support/locators';
+import { clickButton, getButton, getVisibleText } from '../support/locators';
 import { test } from '../support/screenshotFixtures';
 
 const FULL_HEIGHT = { isFullHeight: true };
@@ -161,7 +161,7 @@ test('staff', async ({ openDevice, capture, t }) => {
   await clickButton(page, t('orders.staff.actions.shipped.confirm'));
   await getVisibleText(device, t('errors.invalidTrackingCode')).waitFor();
   await capture('staff-ship-sheet');
-  await clickButton(page, t('common.cancel'));
+  await getButton(page, t('common.cancel')).click();
 
   await clickButton(page, t('orders.staff.actions.cancelled.label'));
   await getVisibleText(device, t('orders.staff.actions.cancelled.question')).waitFor();

@@ -26,7 +26,7 @@ export const common: typeof tr.common = {
   loadFailed: 'Couldn’t load',
   noConnection: 'No connection',
   noResults: 'No results',
-  noResultsMessage: 'Check the spelling or try another word.',
+  noResultsMessage: 'Check what you typed, or try another search.',
   crashTitle: 'Something went wrong',
   crashMessage: 'This screen could not be opened. Everything you saved is still there.',
   discardTitle: 'Discard what you typed?',

@@ -24,7 +24,7 @@ export const common = {
   loadFailed: 'Yüklenemedi',
   noConnection: 'Bağlantı yok',
   noResults: 'Sonuç bulunamadı',
-  noResultsMessage: 'Yazdığınızı kontrol edin ya da başka bir kelime deneyin.',
+  noResultsMessage: 'Yazdığınızı kontrol edin ya da başka bir arama deneyin.',
   crashTitle: 'Bir sorun oluştu',
   crashMessage: 'Bu ekran açılamadı. Kayıtlı bilgileriniz yerinde duruyor.',
   discardTitle: 'Yazdıklarınız silinsin mi?',
