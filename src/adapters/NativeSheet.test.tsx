@@ -17,6 +17,7 @@ jest.mock('@lodev09/react-native-true-sheet', () => {
 const onClose = jest.fn();
 const createSheet = (isOpen) => <NativeSheet isOpen={isOpen} onClose={onClose} />;
 const emitDismissEvent = () => screen.getByTestId('sheet').props.onDidDismiss();
+const flushPromises = () => new Promise(setImmediate);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -68,4 +69,38 @@ it('does not dismiss a sheet that unmounts while it is closed', () => {
   screen.unmount();
 
   expect(mockSheet.dismiss).not.toHaveBeenCalled();
+});
+
+describe('when the native call rejects', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
+  it('reports a failed presentation as a dismissal', async () => {
+    mockSheet.present.mockRejectedValueOnce(new Error('No presenting view controller found'));
+
+    render(createSheet(true));
+    await flushPromises();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not report a failed presentation after the caller has closed the sheet', async () => {
+    mockSheet.present.mockRejectedValueOnce(new Error('No sheet found with tag 2'));
+    render(createSheet(true));
+
+    screen.rerender(createSheet(false));
+    await flushPromises();
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('presents again after a failed dismissal', async () => {
+    mockSheet.dismiss.mockRejectedValueOnce(new Error('No sheet found with tag 2'));
+    render(createSheet(true));
+    screen.rerender(createSheet(false));
+    await flushPromises();
+
+    screen.rerender(createSheet(true));
+
+    expect(mockSheet.present).toHaveBeenCalledTimes(2);
+  });
 });

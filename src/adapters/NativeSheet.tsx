@@ -1,8 +1,13 @@
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
-import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import type { NativeSheetProps } from '../services/nativeComponents';
 import { radii } from '../theme/layout';
+
+function dismissSheet(sheet: TrueSheet | null): void {
+  // `dismiss` rejects once the native view has been dropped, which also dismisses it.
+  sheet?.dismiss().catch(() => undefined);
+}
 
 export function NativeSheet({
   isOpen,
@@ -18,10 +23,28 @@ export function NativeSheet({
   // TrueSheet warns when it is presented or dismissed twice.
   const isPresented = useRef(false);
 
+  function handleDismiss(): void {
+    if (isPresented.current) {
+      isPresented.current = false;
+      onClose();
+    }
+  }
+
+  // No dismiss event follows a failure, and a caller that keeps `isOpen` true could not retry.
+  const handlePresentFailure = useEffectEvent((error: unknown) => {
+    console.warn('presenting a sheet failed', error);
+    handleDismiss();
+  });
+
   useEffect(() => {
-    if (isOpen !== isPresented.current) {
-      isPresented.current = isOpen;
-      void (isOpen ? sheet.current?.present() : sheet.current?.dismiss());
+    if (isOpen === isPresented.current) {
+      return;
+    }
+    isPresented.current = isOpen;
+    if (isOpen) {
+      sheet.current?.present().catch((error: unknown) => handlePresentFailure(error));
+    } else {
+      dismissSheet(sheet.current);
     }
   }, [isOpen]);
 
@@ -32,18 +55,10 @@ export function NativeSheet({
     return () => {
       if (isPresented.current) {
         isPresented.current = false;
-        // Android rejects once it has dropped the view, which also dismisses it.
-        mountedSheet?.dismiss().catch(() => undefined);
+        dismissSheet(mountedSheet);
       }
     };
   }, []);
-
-  function handleDismiss(): void {
-    if (isPresented.current) {
-      isPresented.current = false;
-      onClose();
-    }
-  }
 
   return (
     <TrueSheet

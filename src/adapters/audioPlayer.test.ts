@@ -1,12 +1,12 @@
 import { DeviceEventEmitter } from 'react-native';
-import { Event, State } from 'react-native-track-player';
+import TrackPlayer, { Event, State } from 'react-native-track-player';
 import { createAudioPlayer } from './audioPlayer';
 
 // Only the native module is replaced, so the library's own JavaScript runs.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
   const methodNames =
-    'setupPlayer updateOptions add play pause reset seekTo seekBy getConstants addListener removeListeners';
+    'setupPlayer updateOptions add play pause reset seekTo seekBy getPlayWhenReady setPlayWhenReady getConstants addListener removeListeners';
   const trackPlayer = Object.fromEntries(methodNames.split(' ').map((name) => [name, jest.fn()]));
   return {
     ...registry,
@@ -34,7 +34,10 @@ beforeEach(() => {
   jest.resetAllMocks();
   Object.values(Event).forEach((event) => DeviceEventEmitter.removeAllListeners(event));
 });
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 it('leaves the native player alone until a track is loaded', async () => {
   await createPlayer().player.unload();
@@ -82,6 +85,37 @@ it('loads a track paused at the given position', async () => {
   expect(nativePlayer.play).not.toHaveBeenCalled();
 });
 
+it('seeks to 0 too, which replaces the pending seek of an earlier track', async () => {
+  await createPlayer().player.load(track, 0);
+
+  expect(nativePlayer.seekTo).toHaveBeenCalledWith(0);
+});
+
+it('rejects when the native player refuses the track', async () => {
+  nativePlayer.add.mockRejectedValue(new Error('Track is missing a required key'));
+
+  await expect(createPlayer().player.load(track, 0)).rejects.toThrow('missing a required key');
+});
+
+it('reports the position and the duration', () => {
+  const { listener } = createPlayer();
+
+  DeviceEventEmitter.emit(Event.PlaybackProgressUpdated, { position: 12, duration: 60 });
+
+  expect(listener.onProgress).toHaveBeenCalledWith(12, 60);
+});
+
+it.each([
+  [false, ['paused']],
+  [true, []],
+])('reports playWhenReady %s as %j', (playWhenReady, expectedStatuses) => {
+  const { listener } = createPlayer();
+
+  DeviceEventEmitter.emit(Event.PlaybackPlayWhenReadyChanged, { playWhenReady });
+
+  expect(listener.onStatus.mock.calls.flat()).toEqual(expectedStatuses);
+});
+
 it.each([
   [State.Buffering, ['loading']],
   [State.Playing, ['playing']],
@@ -100,6 +134,7 @@ it.each([
 it.each([
   [Event.RemotePlay, {}, 'play', []],
   [Event.RemotePause, {}, 'pause', []],
+  [Event.RemoteStop, {}, 'pause', []],
   [Event.RemoteSeek, { position: 30 }, 'seekTo', [30]],
   [Event.RemoteJumpForward, { interval: 15 }, 'seekBy', [15]],
   [Event.RemoteJumpBackward, { interval: 15 }, 'seekBy', [-15]],
@@ -109,4 +144,37 @@ it.each([
   DeviceEventEmitter.emit(event, payload);
 
   expect(nativePlayer[methodName].mock.calls).toEqual([expectedArguments]);
+});
+
+it('toggles playback at a headset’s play/pause button', async () => {
+  createPlayer();
+  nativePlayer.getPlayWhenReady.mockResolvedValue(true);
+
+  DeviceEventEmitter.emit(Event.RemotePlayPause);
+  await jest.runAllTimersAsync();
+
+  expect(nativePlayer.setPlayWhenReady.mock.calls).toEqual([[false]]);
+});
+
+it('logs a remote command that the native player rejects', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  const error = new Error('The player is not initialized. Call setupPlayer first.');
+  createPlayer();
+  nativePlayer.play.mockRejectedValue(error);
+
+  DeviceEventEmitter.emit(Event.RemotePlay);
+  await jest.runAllTimersAsync();
+
+  expect(warn).toHaveBeenCalledWith(expect.any(String), error);
+});
+
+it('runs a remote command once after Android recreates the service', async () => {
+  const registerService = jest.spyOn(TrackPlayer, 'registerPlaybackService');
+  createPlayer();
+  const runService = registerService.mock.lastCall![0]();
+  await runService();
+
+  DeviceEventEmitter.emit(Event.RemoteJumpForward, { interval: 15 });
+
+  expect(nativePlayer.seekBy).toHaveBeenCalledTimes(1);
 });

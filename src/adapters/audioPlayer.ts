@@ -1,3 +1,4 @@
+import type { EmitterSubscription } from 'react-native';
 import TrackPlayer, {
   AndroidAudioContentType,
   AppKilledPlaybackBehavior,
@@ -21,19 +22,36 @@ async function togglePlayback(): Promise<void> {
   await TrackPlayer.setPlayWhenReady(!(await TrackPlayer.getPlayWhenReady()));
 }
 
+function runRemoteCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => console.warn('a remote playback command failed', error));
+}
+
 /** The lock screen and headset buttons only send events; without these handlers they do nothing. */
-async function runPlaybackService(): Promise<void> {
-  TrackPlayer.addEventListener(Event.RemotePlay, () => TrackPlayer.play());
-  TrackPlayer.addEventListener(Event.RemotePause, () => TrackPlayer.pause());
-  TrackPlayer.addEventListener(Event.RemoteStop, () => TrackPlayer.pause());
-  TrackPlayer.addEventListener(Event.RemotePlayPause, togglePlayback);
-  TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) => TrackPlayer.seekTo(position));
-  TrackPlayer.addEventListener(Event.RemoteJumpForward, () =>
-    TrackPlayer.seekBy(SKIP_INTERVAL_SEC),
-  );
-  TrackPlayer.addEventListener(Event.RemoteJumpBackward, () =>
-    TrackPlayer.seekBy(-SKIP_INTERVAL_SEC),
-  );
+function addRemoteListeners(): EmitterSubscription[] {
+  return [
+    TrackPlayer.addEventListener(Event.RemotePlay, () => runRemoteCommand(TrackPlayer.play)),
+    TrackPlayer.addEventListener(Event.RemotePause, () => runRemoteCommand(TrackPlayer.pause)),
+    TrackPlayer.addEventListener(Event.RemoteStop, () => runRemoteCommand(TrackPlayer.pause)),
+    TrackPlayer.addEventListener(Event.RemotePlayPause, () => runRemoteCommand(togglePlayback)),
+    TrackPlayer.addEventListener(Event.RemoteSeek, ({ position }) =>
+      runRemoteCommand(() => TrackPlayer.seekTo(position)),
+    ),
+    TrackPlayer.addEventListener(Event.RemoteJumpForward, () =>
+      runRemoteCommand(() => TrackPlayer.seekBy(SKIP_INTERVAL_SEC)),
+    ),
+    TrackPlayer.addEventListener(Event.RemoteJumpBackward, () =>
+      runRemoteCommand(() => TrackPlayer.seekBy(-SKIP_INTERVAL_SEC)),
+    ),
+  ];
+}
+
+function registerPlaybackService(): void {
+  let subscriptions: EmitterSubscription[] = [];
+  // Android runs this once per service instance, and can recreate the service in one process.
+  TrackPlayer.registerPlaybackService(() => async () => {
+    subscriptions.forEach((subscription) => subscription.remove());
+    subscriptions = addRemoteListeners();
+  });
 }
 
 async function setUpPlayer(): Promise<void> {
@@ -70,7 +88,7 @@ async function setUpPlayer(): Promise<void> {
 }
 
 export function createAudioPlayer(): AudioPlayer {
-  TrackPlayer.registerPlaybackService(() => runPlaybackService);
+  registerPlaybackService();
   // Set-up starts an Android service and claims the iOS audio session, so it waits for a track.
   let isSetUp = false;
 
@@ -81,9 +99,8 @@ export function createAudioPlayer(): AudioPlayer {
         isSetUp = true;
       }
       await TrackPlayer.add({ url, title, artist, duration: durationSec });
-      if (positionSec > 0) {
-        await TrackPlayer.seekTo(positionSec);
-      }
+      // Also for 0: iOS keeps the pending seek of a track that never loaded, and applies it here.
+      await TrackPlayer.seekTo(positionSec);
     },
     play: () => TrackPlayer.play(),
     pause: () => TrackPlayer.pause(),

@@ -8,6 +8,7 @@ jest.mock('react-native-fs', () => ({
   readFile: jest.fn(),
   writeFile: jest.fn(),
   mkdir: jest.fn(),
+  readdir: jest.fn(),
   exists: jest.fn(),
   unlink: jest.fn(),
 }));
@@ -35,6 +36,36 @@ it('reads UTF-8', async () => {
   fileSystem.readFile.mockResolvedValue(TEXT_BASE64);
 
   expect(await fileStore.readText('a.json')).toBe(TEXT);
+});
+
+it('reads an empty file as an empty string', async () => {
+  fileSystem.readFile.mockResolvedValue('');
+
+  expect(await fileStore.readText('a.json')).toBe('');
+});
+
+it('rejects for a missing file', async () => {
+  fileSystem.readFile.mockRejectedValue(new Error('ENOENT: no such file or directory'));
+
+  await expect(fileStore.readText('a.json')).rejects.toThrow('ENOENT');
+});
+
+it('rejects for a file that is not UTF-8', async () => {
+  fileSystem.readFile.mockResolvedValue(Buffer.from([0xff, 0xfe]).toString('base64'));
+
+  await expect(fileStore.readText('a.json')).rejects.toThrow(URIError);
+});
+
+it('rejects a write to a full disk', async () => {
+  fileSystem.writeFile.mockRejectedValue(new Error('ENOSPC (No space left on device)'));
+
+  await expect(fileStore.writeText('a.json', TEXT)).rejects.toThrow('ENOSPC');
+});
+
+it('lists an empty directory', async () => {
+  fileSystem.readdir.mockResolvedValue([]);
+
+  expect(await fileStore.listDirectory('books')).toEqual([]);
 });
 
 it('writes UTF-8', async () => {

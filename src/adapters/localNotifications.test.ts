@@ -10,8 +10,10 @@ const NATIVE_METHOD_NAMES = [
   'getInitialNotification',
   'getNotificationSettings',
   'getTriggerNotifications',
+  'openAlarmPermissionSettings',
   'openNotificationSettings',
   'removeListeners',
+  'requestPermission',
 ];
 const EVENT_NAME = 'app.notifee.notification-event';
 
@@ -102,6 +104,24 @@ describe('scheduling', () => {
     await expect(adapter.schedule([notification])).rejects.toThrow('not allowed');
   });
 
+  it('lists the id and the time of each scheduled notification', async () => {
+    const { adapter, native } = loadAdapter('android');
+    native.getTriggerNotifications.mockResolvedValue([
+      { notification: nativeNotification, trigger: { timestamp: notification.deliverAt } },
+    ]);
+
+    expect(await adapter.listScheduled()).toEqual([
+      { id: notification.id, deliverAt: notification.deliverAt },
+    ]);
+  });
+
+  it('lists nothing on a new installation', async () => {
+    const { adapter, native } = loadAdapter('ios');
+    native.getTriggerNotifications.mockResolvedValue([]);
+
+    expect(await adapter.listScheduled()).toEqual([]);
+  });
+
   it('cancels only triggers, and none for an empty list', async () => {
     const { adapter, native } = loadAdapter('android');
 
@@ -179,6 +199,23 @@ describe('access', () => {
     expect((await adapter.getAccess()).blockedTypes).toEqual(['prayer']);
   });
 
+  it.each(['android', 'ios'])(
+    'resolves when the user denies the request on %s',
+    async (platform) => {
+      const { adapter, native } = loadAdapter(platform);
+      native.requestPermission.mockResolvedValue({ authorizationStatus: 0, android: {}, ios: {} });
+
+      await expect(adapter.requestPermission()).resolves.toBeUndefined();
+    },
+  );
+
+  it('rejects when Android cannot open the exact-alarm settings', async () => {
+    const { adapter, native } = loadAdapter('android');
+    native.openAlarmPermissionSettings.mockRejectedValue(new Error('No Activity found'));
+
+    await expect(adapter.openExactAlarmSettings()).rejects.toThrow('No Activity found');
+  });
+
   it("opens the app's page in the iOS settings", async () => {
     const { adapter, reactNative } = loadAdapter('ios');
 
@@ -202,6 +239,29 @@ describe('presses', () => {
 
   it('reports a press whose event precedes the subscription', async () => {
     const { adapter, emitForegroundEvent, EventType } = loadAdapter('ios');
+    emitForegroundEvent({ type: EventType.PRESS, detail: { notification: nativeNotification } });
+    const listener = jest.fn();
+
+    adapter.subscribeToPresses(listener);
+    await flushPromises();
+
+    expect(listener.mock.calls).toEqual([['/times']]);
+  });
+
+  it('reports no press after a start from the launcher', async () => {
+    const { adapter } = loadAdapter('android');
+    const listener = jest.fn();
+
+    adapter.subscribeToPresses(listener);
+    await flushPromises();
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('reports an earlier press event when reading the initial notification fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const { adapter, native, emitForegroundEvent, EventType } = loadAdapter('android');
+    native.getInitialNotification.mockRejectedValue(new Error('the intent could not be read'));
     emitForegroundEvent({ type: EventType.PRESS, detail: { notification: nativeNotification } });
     const listener = jest.fn();
 

@@ -134,7 +134,10 @@ export function createLocalNotifications(): LocalNotifications {
   }
 
   async function reportLaunchPress(): Promise<void> {
-    const launch = await notifee.getInitialNotification();
+    const launch = await notifee.getInitialNotification().catch((error: unknown) => {
+      console.warn('reading the initial notification failed', error);
+      return null;
+    });
     // Android also returns an earlier press when it recreates the activity.
     const isNewLaunch = launch && launch.notification.id !== lastReportedId;
     reportPress(unreportedPress ?? (isNewLaunch ? launch.notification : undefined));

@@ -54,6 +54,8 @@ it.each([
   ['android', 2, 'locationOff'],
   ['ios', 2, 'locationUnavailable'],
   ['ios', 3, 'locationUnavailable'],
+  ['android', 4, 'locationUnavailable'],
+  ['android', 5, 'locationUnavailable'],
   ['android', -1, 'locationUnavailable'],
 ])('reports the %s position error %i as %s', async (platform, errorCode, code) => {
   answerPermission(platform, 'granted');
