@@ -36,7 +36,7 @@ test('choosing a city', async ({ openDevice, t, capture }) => {
   await capture('unavailable');
 });
 
-test('the day and the month', async ({ openDevice, t, capture, fontScale }) => {
+test('the day and the month', async ({ openDevice, t, capture }) => {
   await runSeeds([seedHolyDays]);
   const device = await openDevice({ path: null, time, storage });
   const { page } = device;
@@ -54,10 +54,6 @@ test('the day and the month', async ({ openDevice, t, capture, fontScale }) => {
   await capture('home');
 
   await device.open('/times');
-  // A browser reports no font scale; a narrow screen selects the layout that large text gets.
-  if (fontScale > 1) {
-    await page.setViewportSize({ width: 359, height: 844 });
-  }
   await pressButton(page, t('prayerTimes.table.title'));
   await expect(page.getByRole('listitem', { name: t('prayerTimes.today') })).toBeVisible();
   await capture('month');
@@ -79,7 +75,7 @@ test('the polar night', async ({ openDevice, capture }) => {
   await capture('times-polar');
 });
 
-test('Ramadan', async ({ openDevice, t, capture, fontScale }) => {
+test('Ramadan', async ({ openDevice, t, capture }) => {
   const { page } = await openDevice({ path: '/times', time: '2027-02-15T14:20+03:00', storage });
   await expect(page.getByText(t('prayerTimes.until.iftar'))).toBeVisible();
   await capture('ramadan', { isFullHeight: true });
@@ -90,10 +86,6 @@ test('Ramadan', async ({ openDevice, t, capture, fontScale }) => {
   ).toBeAttached();
   await capture('imsakiye');
 
-  // On a phone the card ignores the font scale, which this variant would apply to it.
-  if (fontScale > 1) {
-    return;
-  }
   await page.getByText(t('prayerTimes.today')).click();
   await expect(page.getByText(t('prayerTimes.ramadan.greeting'))).toBeVisible();
   await capture('share-sheet');

@@ -19,23 +19,6 @@ type Capture = (name: string, options?: CaptureOptions) => Promise<void>;
 
 const MAX_HEIGHT = 4000;
 
-/**
- * Runs in the page. A browser has no system font scale, so this scales each text element once.
- * Unlike a phone, it ignores `maxFontSizeMultiplier`.
- */
-function scaleText(fontScale: number): void {
-  const selector = ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-scaled])';
-  const sizes = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize, lineHeight };
-  });
-  for (const { element, fontSize, lineHeight } of sizes) {
-    element.dataset.scaled = '';
-    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
-  }
-}
-
 /** Runs in the page: the height that the longest visible scroll view hides. */
 function getScrollOverflow(): number {
   const overflows = [...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
@@ -54,16 +37,16 @@ async function waitForLayout(): Promise<void> {
 export const test = baseTest.extend<ScreenshotOptions & { capture: Capture }>({
   fontScale: [1, { option: true }],
 
-  capture: async ({ browser, fontScale }, use, testInfo) => {
+  openDevice: ({ openDevice, fontScale }, use) =>
+    use((options) => openDevice({ ...options, storage: { ...options?.storage, fontScale } })),
+
+  capture: async ({ browser }, use, testInfo) => {
     const area = basename(testInfo.file, '.screenshots.ts');
     await use(async (name, options = {}) => {
       const page = options.page ?? browser.contexts().at(-1)?.pages()[0];
       const viewport = page?.viewportSize();
       if (!page || !viewport) {
         throw new Error(`capture("${name}") needs a device; call openDevice first`);
-      }
-      if (fontScale !== 1) {
-        await page.evaluate(scaleText, fontScale);
       }
       if (options.isFullHeight) {
         const height = viewport.height + (await page.evaluate(getScrollOverflow));
