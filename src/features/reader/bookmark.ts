@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { instantSchema } from '../common/schemas';
 import { positionSchema } from './position';
 
+/** Per book. They share one storage entry, which Android limits to 2 MB. */
+export const MAX_BOOKMARK_COUNT = 500;
+
 /** `bookmarks/{userId}_{bookmarkId}`, without its `userId`. */
 export const bookmarkSchema = positionSchema.extend({
   bookId: z.string(),

@@ -3,14 +3,18 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import { AppError } from '../../features/common/appError';
 import type { BookLocation } from '../../features/reader/bookFile';
-import { bookmarkSchema, getBookmarkId, type Bookmark } from '../../features/reader/bookmark';
+import {
+  bookmarkSchema,
+  getBookmarkId,
+  MAX_BOOKMARK_COUNT,
+  type Bookmark,
+} from '../../features/reader/bookmark';
 import { compareLocations, locatePosition } from '../../features/reader/position';
 import { readChapterTexts } from '../../services/bookStorage';
 import { getUserKey } from '../../services/deviceStorage';
 import {
   createBookmark,
   deleteBookmark,
-  MAX_BOOKMARK_COUNT,
   subscribeToBookmarks,
 } from '../../services/firebase/bookmarks';
 import {

@@ -1,7 +1,6 @@
 import {
   collection,
   doc,
-  limit,
   orderBy,
   query,
   serverTimestamp,
@@ -12,10 +11,7 @@ import {
 import { bookmarkSchema, getBookmarkId, type Bookmark } from '../../features/reader/bookmark';
 import type { FirebaseClient } from './client';
 import { runWriteTransaction } from './runWriteTransaction';
-import { subscribeToQuery, type Observer } from './subscriptions';
-
-/** Every page must know whether it is bookmarked, so a book's bookmarks are read together. */
-export const MAX_BOOKMARK_COUNT = 500;
+import { subscribeToAllPages, type Observer } from './subscriptions';
 
 function getReference(
   client: FirebaseClient,
@@ -25,6 +21,7 @@ function getReference(
   return doc(client.firestore, 'bookmarks', `${userId}_${getBookmarkId(bookmark)}`);
 }
 
+/** The reader marks each bookmarked page, offline too, so it follows all of a book's bookmarks. */
 export function subscribeToBookmarks(
   client: FirebaseClient,
   { userId, bookId }: { userId: string; bookId: string },
@@ -35,9 +32,8 @@ export function subscribeToBookmarks(
     where('userId', '==', userId),
     where('bookId', '==', bookId),
     orderBy('createdAt', 'desc'),
-    limit(MAX_BOOKMARK_COUNT),
   );
-  return subscribeToQuery(bookmarksQuery, bookmarkSchema, observer);
+  return subscribeToAllPages(bookmarksQuery, bookmarkSchema, observer);
 }
 
 export function createBookmark(

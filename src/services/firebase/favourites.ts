@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import type { FirebaseClient } from './client';
 import { runWriteTransaction } from './runWriteTransaction';
-import { subscribeToQuery, type Observer } from './subscriptions';
+import { subscribeToAllPages, type Observer } from './subscriptions';
 
 const favouriteSayingIdSchema = z
   .object({ sayingId: z.string() })
@@ -24,7 +24,7 @@ export function subscribeToFavouriteIds(
     collection(client.firestore, 'favourites'),
     where('userId', '==', userId),
   );
-  return subscribeToQuery(favouritesQuery, favouriteSayingIdSchema, observer);
+  return subscribeToAllPages(favouritesQuery, favouriteSayingIdSchema, observer);
 }
 
 export interface FavouriteChange {

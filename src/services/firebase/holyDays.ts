@@ -1,18 +1,7 @@
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Unsubscribe,
-} from 'firebase/firestore';
+import { collection, doc, orderBy, query, where, type Unsubscribe } from 'firebase/firestore';
 import { holyDaySchema, type HolyDay } from '../../features/holyDays/holyDay';
 import type { FirebaseClient } from './client';
-import { subscribeToDocument, subscribeToQuery, type Observer } from './subscriptions';
-
-// The calendar gives about eight days a year; the rest is room for days that staff add.
-const MAX_HOLY_DAY_COUNT = 60;
+import { subscribeToDocument, subscribeToAllPages, type Observer } from './subscriptions';
 
 /** The active days from `firstDate` to the end of the following year. */
 export function subscribeToHolyDays(
@@ -27,9 +16,8 @@ export function subscribeToHolyDays(
     where('gregorianDate', '>=', firstDate),
     where('gregorianDate', '<=', `${followingYear}-12-31`),
     orderBy('gregorianDate'),
-    limit(MAX_HOLY_DAY_COUNT),
   );
-  return subscribeToQuery(holyDaysQuery, holyDaySchema, observer);
+  return subscribeToAllPages(holyDaysQuery, holyDaySchema, observer);
 }
 
 export function subscribeToHolyDay(

@@ -1,7 +1,6 @@
 import {
   collection,
   doc,
-  limit,
   orderBy,
   query,
   Timestamp,
@@ -12,11 +11,9 @@ import { readingProgressSchema, type ReadingProgress } from '../../features/read
 import type { FirebaseClient } from './client';
 import { parseDocument } from './reads';
 import { runWriteTransaction } from './runWriteTransaction';
-import { subscribeToQuery, type Observer } from './subscriptions';
+import { subscribeToAllPages, type Observer } from './subscriptions';
 
-const MAX_BOOK_COUNT = 200;
-
-/** Follows the user's progress in the books that they read most recently. */
+/** Follows the user's progress in every book that they have started. */
 export function subscribeToProgress(
   client: FirebaseClient,
   userId: string,
@@ -26,9 +23,8 @@ export function subscribeToProgress(
     collection(client.firestore, 'readingProgress'),
     where('userId', '==', userId),
     orderBy('updatedAt', 'desc'),
-    limit(MAX_BOOK_COUNT),
   );
-  return subscribeToQuery(progressQuery, readingProgressSchema, observer);
+  return subscribeToAllPages(progressQuery, readingProgressSchema, observer);
 }
 
 /** Writes `progress` unless the server's record is newer, and resolves to the one that is kept. */

@@ -8,6 +8,7 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Query,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
 import { withTimeout } from '../../features/common/withTimeout';
@@ -21,6 +22,9 @@ import { toAppError } from './errors';
 
 export const PAGE_SIZE = 20;
 
+/** For a result that the device keeps whole. One page must arrive within a request's timeout. */
+export const SYNC_PAGE_SIZE = 500;
+
 export type PageCursor = DocumentSnapshot | null;
 
 export interface Page<Item> {
@@ -31,6 +35,21 @@ export interface Page<Item> {
 
 export function parseDocument<Value>(snapshot: DocumentSnapshot, schema: z.ZodType<Value>): Value {
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
+}
+
+export function createPageQuery(orderedQuery: Query, cursor: PageCursor, pageSize: number): Query {
+  return query(orderedQuery, ...(cursor ? [startAfter(cursor)] : []), limit(pageSize));
+}
+
+export function parsePage<Item>(
+  { docs }: QuerySnapshot,
+  schema: z.ZodType<Item>,
+  pageSize: number,
+): Page<Item> {
+  return {
+    items: docs.map((snapshot) => parseDocument(snapshot, schema)),
+    nextCursor: docs[pageSize - 1] ?? null,
+  };
 }
 
 /** While Firestore backs off, it rejects a read without trying the server, which may be back. */
@@ -78,12 +97,9 @@ export async function fetchPage<Item>(
   schema: z.ZodType<Item>,
   { cursor, pageSize = PAGE_SIZE }: { cursor: PageCursor; pageSize?: number },
 ): Promise<Page<Item>> {
-  const pageQuery = query(orderedQuery, ...(cursor ? [startAfter(cursor)] : []), limit(pageSize));
-  const { docs } = await readFromServer(client, () => getDocsFromServer(pageQuery));
-  return {
-    items: docs.map((snapshot) => parseDocument(snapshot, schema)),
-    nextCursor: docs[pageSize - 1] ?? null,
-  };
+  const pageQuery = createPageQuery(orderedQuery, cursor, pageSize);
+  const snapshot = await readFromServer(client, () => getDocsFromServer(pageQuery));
+  return parsePage(snapshot, schema, pageSize);
 }
 
 /** Reads every match, page by page, for results that the device keeps whole. */
@@ -97,7 +113,7 @@ export async function fetchAllPages<Item>(
   do {
     const page: Page<Item> = await fetchPage(client, orderedQuery, schema, {
       cursor,
-      pageSize: 500,
+      pageSize: SYNC_PAGE_SIZE,
     });
     items.push(...page.items);
     cursor = page.nextCursor;

@@ -10,7 +10,14 @@ import {
 import type { z } from 'zod';
 import { AppError } from '../../features/common/appError';
 import { toAppError } from './errors';
-import { parseDocument } from './reads';
+import {
+  createPageQuery,
+  parseDocument,
+  parsePage,
+  SYNC_PAGE_SIZE,
+  type Page,
+  type PageCursor,
+} from './reads';
 
 export interface Observer<Data> {
   /** Receives only what the server has confirmed. */
@@ -96,4 +103,39 @@ export function subscribeToQuery<Item>(
     ({ docs }) => docs.map((snapshot) => parseDocument(snapshot, schema)),
     observer,
   );
+}
+
+/**
+ * Follows every match after `cursor`, with one listener per page, for a result that the device
+ * keeps whole. `onData` receives all pages joined, never a part of them.
+ */
+export function subscribeToAllPages<Item>(
+  orderedQuery: Query,
+  schema: z.ZodType<Item>,
+  { onData, onError }: Observer<Item[]>,
+  cursor: PageCursor = null,
+): Unsubscribe {
+  const pageQuery = createPageQuery(orderedQuery, cursor, SYNC_PAGE_SIZE);
+  let unsubscribeFromLaterPages: Unsubscribe | undefined;
+
+  // A change can move the page's end, so the later pages start again from the new one.
+  function handlePage({ items, nextCursor }: Page<Item>): void {
+    unsubscribeFromLaterPages?.();
+    if (!nextCursor) {
+      onData(items);
+      return;
+    }
+    const observer = { onData: (laterItems: Item[]) => onData([...items, ...laterItems]), onError };
+    unsubscribeFromLaterPages = subscribeToAllPages(orderedQuery, schema, observer, nextCursor);
+  }
+
+  const unsubscribeFromPage = subscribeToServer<QuerySnapshot, Page<Item>>(
+    (onNext, onListenError) => onSnapshot(pageQuery, LISTEN_OPTIONS, onNext, onListenError),
+    (snapshot) => parsePage(snapshot, schema, SYNC_PAGE_SIZE),
+    { onData: handlePage, onError },
+  );
+  return () => {
+    unsubscribeFromPage();
+    unsubscribeFromLaterPages?.();
+  };
 }
