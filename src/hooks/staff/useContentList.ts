@@ -18,7 +18,7 @@ export function useContentList<Item>(
   searchText: string,
   getSearchableText: (item: Item) => string,
 ): ListQueryState<Item> {
-  const { firebase } = useServices();
+  const { firebase, storage } = useServices();
   const searchQuery = useDebouncedValue(searchText.trim());
   const isSearching = searchQuery !== '';
 
@@ -31,15 +31,20 @@ export function useContentList<Item>(
     refetch,
   } = useQuery({
     queryKey: [content.name, 'staffSearch'],
-    queryFn: () => fetchAllPages(firebase, createContentQuery(firebase, content), content.schema),
+    queryFn: () =>
+      content.fetchAll?.(firebase, storage) ??
+      fetchAllPages(firebase, createContentQuery(firebase, content), content.schema),
     enabled: isSearching,
     staleTime: 5 * MINUTE_MS,
   });
+  const foldedTextByItem = useMemo(
+    () => new Map(allItems?.map((item) => [item, foldForSearch(getSearchableText(item))])),
+    [allItems, getSearchableText],
+  );
   const matches = useMemo(
     () =>
-      allItems &&
-      filterBySearch(allItems, searchQuery, (item) => foldForSearch(getSearchableText(item))),
-    [allItems, searchQuery, getSearchableText],
+      allItems && filterBySearch(allItems, searchQuery, (item) => foldedTextByItem.get(item) ?? ''),
+    [allItems, searchQuery, foldedTextByItem],
   );
 
   return isSearching ? { data: matches, error, refetch } : pages;

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconGlyph } from '../../components/Icon';
@@ -34,10 +34,14 @@ export function ContentListScreen<Item extends { id: string; active: boolean }>(
 }: ContentListScreenProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const items = useContentList(content, searchText, (item) => {
-    const { title, details } = describeItem(item);
-    return [title, ...details].join(' ');
-  });
+  const getSearchableText = useCallback(
+    (item: Item) => {
+      const { title, details } = describeItem(item);
+      return [title, ...details].join(' ');
+    },
+    [describeItem],
+  );
+  const items = useContentList(content, searchText, getSearchableText);
   const addLabel = t(`staff.${content.name}.add`);
 
   const header = (

@@ -5,7 +5,7 @@ import { resetData } from '../../../dev/testing/resetData';
 import { storeSayings } from '../../../dev/testing/storeSayings';
 import { DeviceStorage } from '../deviceStorage';
 import { readSavedSayings } from '../sayingsCache';
-import { syncSayings } from './sayings';
+import { fetchAllSayings, syncSayings } from './sayings';
 
 beforeEach(resetData);
 
@@ -38,4 +38,14 @@ it('removes a saying that was retired since the last sync', async () => {
   await syncSayings(client, storage);
 
   expect(readSavedSayings(storage).map(({ id }) => id)).toEqual([buildSaying(1).id]);
+});
+
+it('lists retired and active sayings together, last edited first', async () => {
+  const { client, storage } = await createSyncedDevice(2);
+  await storeSayings([buildSaying(1, { active: false })]);
+  await storeSayings([buildSaying(2)]);
+
+  const sayings = await fetchAllSayings(client, storage);
+
+  expect(sayings.map(({ id }) => id)).toEqual([2, 1, 0].map((index) => buildSaying(index).id));
 });

@@ -45,6 +45,21 @@ export async function syncSayings(client: FirebaseClient, storage: DeviceStorage
   );
 }
 
+/** Every saying, last edited first. The device has the active ones, so it reads few documents. */
+export async function fetchAllSayings(
+  client: FirebaseClient,
+  storage: DeviceStorage,
+): Promise<Saying[]> {
+  const retiredQuery = query(collection(client.firestore, 'sayings'), where('active', '==', false));
+  const [retiredSayings] = await Promise.all([
+    fetchAllPages(client, retiredQuery, sayingSchema),
+    (readSavedSayings(storage) ? syncSayings : downloadSayings)(client, storage),
+  ]);
+  return [...retiredSayings, ...(readSavedSayings(storage) ?? [])].sort(
+    (first, second) => second.updatedAt - first.updatedAt,
+  );
+}
+
 // Timestamps have microseconds; rounding down would read the newest sayings again at each sync.
 function getSyncedUntil(sayingsByUpdateTime: Saying[]): number {
   return Math.ceil(sayingsByUpdateTime.at(-1)?.updatedAt ?? 0);

@@ -12,13 +12,17 @@ import { getLocalDate } from '../../features/common/dates';
 import { holyDaySchema } from '../../features/holyDays/holyDay';
 import { bookSchema } from '../../features/library/book';
 import { sayingSchema } from '../../features/sayings/saying';
+import type { DeviceStorage } from '../deviceStorage';
 import type { FirebaseClient } from './client';
+import { fetchAllSayings } from './sayings';
 
 /** A collection as staff list it, retired documents included. */
 export interface ContentCollection<Item> {
   name: string;
   schema: z.ZodType<Item>;
   getConstraints: () => QueryConstraint[];
+  /** Replaces the read of the whole collection for a search. */
+  fetchAll?: (client: FirebaseClient, storage: DeviceStorage) => Promise<Item[]>;
 }
 
 function orderByLastEdit(): QueryConstraint[] {
@@ -30,7 +34,12 @@ function selectUpcoming(): QueryConstraint[] {
 }
 
 export const CONTENT_COLLECTIONS = {
-  sayings: { name: 'sayings', schema: sayingSchema, getConstraints: orderByLastEdit },
+  sayings: {
+    name: 'sayings',
+    schema: sayingSchema,
+    getConstraints: orderByLastEdit,
+    fetchAll: fetchAllSayings,
+  },
   holyDays: { name: 'holyDays', schema: holyDaySchema, getConstraints: selectUpcoming },
   books: { name: 'books', schema: bookSchema, getConstraints: orderByLastEdit },
   audioRecords: {
