@@ -39,6 +39,15 @@ it('revokes a role in both the claims and the profile', async () => {
   expect(await readProfile(user.id)).toMatchObject(NO_ROLES);
 });
 
+it('keeps a role that the call omits', async () => {
+  const user = await createTestUser({ isMember: true });
+
+  await setRoles(user.id, { isStaff: true });
+
+  expect(await readClaims(user.id)).toEqual({ isMember: true, isStaff: true });
+  expect(await readProfile(user.id)).toMatchObject({ isMember: true, isStaff: true });
+});
+
 it('refuses a member who grants themselves staff', async () => {
   const { id, client } = await createTestUser({ isMember: true });
 

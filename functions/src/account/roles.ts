@@ -32,29 +32,32 @@ function assertNotDeleted({ id, status }: UserProfile): void {
  * A role counts only while both the claim and the profile have it. New claims are set first, so
  * that an app which sees the profile change finds them; old ones go once the profile has changed.
  */
-export async function applyRoles(userId: string, { isMember, isStaff }: Roles): Promise<void> {
+export async function applyRoles(userId: string, changes: Partial<Roles>): Promise<void> {
   const reference = firestore.doc(`users/${userId}`);
   const profile = parseDocument(await reference.get(), userProfileSchema);
   assertNotDeleted(profile);
 
-  const isGrantingRole = (isMember && !profile.isMember) || (isStaff && !profile.isStaff);
+  const isGrantingRole =
+    (changes.isMember && !profile.isMember) || (changes.isStaff && !profile.isStaff);
   if (isGrantingRole && !hasVerifiedEmail(await findAuthUser({ uid: userId }), profile.email)) {
     throw new AppError('roleNeedsVerifiedEmail', `user ${userId} has no verified address`);
   }
 
   await auth.setCustomUserClaims(userId, {
-    isMember: isMember || profile.isMember,
-    isStaff: isStaff || profile.isStaff,
+    isMember: changes.isMember || profile.isMember,
+    isStaff: changes.isStaff || profile.isStaff,
   });
-  await firestore.runTransaction(async (transaction) => {
+  const roles = await firestore.runTransaction(async (transaction) => {
     const currentProfile = parseDocument(await transaction.get(reference), userProfileSchema);
     assertNotDeleted(currentProfile);
+    const { isMember = currentProfile.isMember, isStaff = currentProfile.isStaff } = changes;
     if (currentProfile.isStaff && !isStaff) {
       await assertOtherStaffExists(transaction, userId);
     }
     transaction.update(reference, { isMember, isStaff });
+    return { isMember, isStaff };
   });
-  await auth.setCustomUserClaims(userId, { isMember, isStaff });
+  await auth.setCustomUserClaims(userId, roles);
 }
 
 /** Makes an account staff without a staff caller; only `npm run staff:grant` uses it. */
@@ -63,7 +66,5 @@ export async function grantStaffByEmail(email: string): Promise<void> {
   if (!authUser) {
     throw new AppError('notFound', `no account has the address ${email}; register it in the app`);
   }
-  const snapshot = await firestore.doc(`users/${authUser.uid}`).get();
-  const { isMember } = parseDocument(snapshot, userProfileSchema);
-  await applyRoles(authUser.uid, { isMember, isStaff: true });
+  await applyRoles(authUser.uid, { isStaff: true });
 }

@@ -25,9 +25,10 @@ export const searchUsersContract = defineCallable({
   isReadOnly: true,
 });
 
+/** An omitted role stays as it is, so that a stale form cannot undo a colleague's change. */
 export const setUserRolesContract = defineCallable({
   name: 'setUserRoles',
   role: 'staff',
-  input: rolesSchema.extend({ userId: documentIdSchema }),
+  input: rolesSchema.partial().extend({ userId: documentIdSchema }),
   output: z.null(),
 });

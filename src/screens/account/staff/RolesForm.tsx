@@ -24,6 +24,11 @@ export function RolesForm({ user, onSaved }: RolesFormProps): ReactElement {
   const isOwnAccount = useCurrentUser()?.id === user.id;
   const roleChange = useCallable(setUserRolesContract, USER_SEARCH_KEY);
 
+  const changes = {
+    ...(isMember !== user.isMember && { isMember }),
+    ...(isStaff !== user.isStaff && { isStaff }),
+  };
+
   function confirmSave(): void {
     onSaved();
     showToast(t('account.members.saved'));
@@ -60,10 +65,10 @@ export function RolesForm({ user, onSaved }: RolesFormProps): ReactElement {
       <ErrorBanner error={roleChange.error} />
       <Button
         label={t('common.save')}
-        isDisabled={isMember === user.isMember && isStaff === user.isStaff}
+        isDisabled={Object.keys(changes).length === 0}
         isLoading={roleChange.isPending}
         onPress={() =>
-          roleChange.mutate({ userId: user.id, isMember, isStaff }, { onSuccess: confirmSave })
+          roleChange.mutate({ userId: user.id, ...changes }, { onSuccess: confirmSave })
         }
       />
     </>
