@@ -1,4 +1,5 @@
 import { adminFirestore } from '../dev/admin';
+import { buildProgress } from '../dev/testing/buildPosition';
 import { testLogins } from '../dev/testLogins';
 import { expect, test, type OpenDevice } from './support/fixtures';
 import { downloadBook, getBookButton } from './support/library';
@@ -221,4 +222,22 @@ test('refuses an account’s bookmark offline, and says why', async ({ openDevic
   await reader.pressControl(t('reader.bookmarks.add'));
 
   await expect(reader.page.getByRole('alert')).toHaveText(t('errors.offline'));
+});
+
+test('Home offers the previous book once the last one has left the catalogue', async ({
+  openDevice,
+  t,
+}) => {
+  await publishReaderBook({ title: 'Önceki kitap' });
+  const value = ['retired', BOOK_ID].map((bookId, index) =>
+    buildProgress({ bookId, updatedAt: 2 - index }),
+  );
+
+  const { page } = await openDevice({
+    storage: { 'unsyncedProgress/guest': { version: 1, value } },
+  });
+
+  await expect(page.getByRole('button', { name: t('reader.continueReading') })).toContainText(
+    'Önceki kitap',
+  );
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFreeBook } from '../../hooks/library/useFreeBooks';
-import { useCurrentBookId, useReadingProgress } from '../../hooks/reader/useReadingProgress';
+import { useReadingProgress, useUnfinishedBookId } from '../../hooks/reader/useReadingProgress';
 import { Card } from '../Card';
 import { BookCover } from '../library/BookCover';
 import { BookProgress } from '../library/BookProgress';
@@ -11,19 +11,30 @@ import { Text } from '../Text';
 
 const COVER_WIDTH = 64;
 
-/** The unfinished book that was read last. Draws nothing if there is none. */
-export function ContinueReadingCard(): ReactElement | null {
-  const bookId = useCurrentBookId();
-  return bookId ? <BookProgressCard bookId={bookId} /> : null;
+interface BookProgressCardProps {
+  bookId: string;
+  /** Drawn in place of a book that is neither in the catalogue nor on the device. */
+  fallback: ReactElement;
 }
 
-function BookProgressCard({ bookId }: { bookId: string }): ReactElement | null {
+/** The unfinished book that was read last and is still available. Draws nothing if there is none. */
+export function ContinueReadingCard({
+  recencyIndex = 0,
+}: {
+  recencyIndex?: number;
+}): ReactElement | null {
+  const bookId = useUnfinishedBookId(recencyIndex);
+  const fallback = <ContinueReadingCard recencyIndex={recencyIndex + 1} />;
+  return bookId ? <BookProgressCard bookId={bookId} fallback={fallback} /> : null;
+}
+
+function BookProgressCard({ bookId, fallback }: BookProgressCardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const book = useFreeBook(bookId).data;
   const fraction = useReadingProgress(bookId) ?? 0;
   if (!book) {
-    return null;
+    return book === null ? fallback : null;
   }
   return (
     <Card onPress={() => navigation.navigate('Reader', { bookId })}>

@@ -37,9 +37,9 @@ export function useReadingProgress(bookId: string): number | null {
   });
 }
 
-/** The unfinished book that was read last, on any device. */
-export function useCurrentBookId(): string | null {
+/** The unfinished book at `recencyIndex`, where 0 is the one that was read last on any device. */
+export function useUnfinishedBookId(recencyIndex: number): string | null {
   return useProgressSelection(
-    (records) => records.find((progress) => progress.fraction < 1)?.bookId ?? null,
+    (records) => records.filter((progress) => progress.fraction < 1)[recencyIndex]?.bookId ?? null,
   );
 }
