@@ -3,13 +3,13 @@ import { adminFirestore } from '../dev/admin';
 import { createCityStorage, ISTANBUL } from '../dev/testing/prayerTimes';
 import { testLogins } from '../dev/testLogins';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const JANUARY = { path: '/times', time: '2027-01-10T14:20+03:00' };
 const RAMADAN = { path: '/times', time: '2027-02-10T14:20+03:00' };
 const ISTANBUL_TIMES = [/06:51/, /08:22/, /13:16/, /15:40/, /18:01/, /19:27/];
 const storage = createCityStorage(ISTANBUL.id);
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getCityButton = (page, name) => getButton(page, `${name}, şehri değiştir`);
 const getProfile = () => adminFirestore.doc(`users/${testLogins.user.id}`);
 

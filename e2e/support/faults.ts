@@ -17,6 +17,8 @@ export interface Scenario {
   /** By default the test user; null for a guest. */
   login?: TestLogin | null;
   storage?: Record<string, unknown>;
+  /** The device's clock at the start; by default the present. */
+  time?: string;
   path: string;
   /** The names of controls. */
   taps?: string[];
@@ -34,10 +36,10 @@ export function getControl({ page }: Device, name: string): Locator {
 /** Returns a device with a clock that tests can advance, before its app starts. */
 export async function createDevice(
   openDevice: OpenDevice,
-  { seed, login = testLogins.user, storage }: Scenario,
+  { seed, login = testLogins.user, storage, time }: Scenario,
 ): Promise<Device> {
   await seed?.();
-  return openDevice({ user: login ?? undefined, storage, path: null, time: new Date() });
+  return openDevice({ user: login ?? undefined, storage, path: null, time: time ?? new Date() });
 }
 
 export async function runSteps(device: Device, scenario: Scenario): Promise<void> {

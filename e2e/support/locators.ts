@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Device } from './device';
 
-export function getButton(parent: Page | Locator, name: string): Locator {
+export function getButton(parent: Page | Locator, name: string | RegExp): Locator {
   return parent.getByRole('button', { name, exact: true });
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExactAlarmPromptStore } from '../../hooks/notifications/useNotificationPermissionPrompt';
-import { useServices } from '../../hooks/useServices';
+import { useSystemSettings } from '../../hooks/notifications/useSystemSettings';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 function closeSheet(): void {
@@ -11,12 +11,12 @@ function closeSheet(): void {
 /** Follows the first permission request on a phone that withholds exact alarms. */
 export function ExactAlarmSheet(): ReactElement {
   const { t } = useTranslation();
-  const { localNotifications } = useServices();
+  const systemSettings = useSystemSettings();
   const { isOpen } = useExactAlarmPromptStore();
 
   function openSettings(): void {
     closeSheet();
-    void localNotifications.openExactAlarmSettings();
+    systemSettings.openExactAlarmSettings();
   }
 
   return (

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
 import { useNotificationPermissionPrompt } from '../../hooks/notifications/useNotificationPermissionPrompt';
-import { useServices } from '../../hooks/useServices';
+import { useSystemSettings } from '../../hooks/notifications/useSystemSettings';
 import { useNotificationSettingsStore } from '../../store/notificationSettingsStore';
 import { Banner } from '../Banner';
 
 /** Says what the system withholds, with the way to allow it. Draws nothing if all is allowed. */
 export function NotificationAccessBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { localNotifications } = useServices();
+  const systemSettings = useSystemSettings();
   const access = useNotificationAccess();
   const promptForPermission = useNotificationPermissionPrompt();
   const { settings, hasRequestedPermission } = useNotificationSettingsStore();
@@ -21,7 +21,7 @@ export function NotificationAccessBanner(): ReactElement | null {
   }
   const openSettingsAction = {
     label: t('notifications.access.openSettings'),
-    onPress: () => void localNotifications.openSystemSettings(),
+    onPress: systemSettings.openNotificationSettings,
   };
   if (!access.isGranted) {
     const allowAction = { label: t('notifications.access.allow'), onPress: promptForPermission };
@@ -53,7 +53,7 @@ export function NotificationAccessBanner(): ReactElement | null {
           actions={[
             {
               label: t('notifications.exactAlarms.openSettings'),
-              onPress: () => void localNotifications.openExactAlarmSettings(),
+              onPress: systemSettings.openExactAlarmSettings,
             },
           ]}
         />

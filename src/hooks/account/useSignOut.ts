@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
+import { waitForAuthState } from '../../services/firebase/client';
 import { releaseUserNotifications } from '../notifications/releaseUserNotifications';
 import { useServices } from '../useServices';
 
@@ -8,6 +9,8 @@ export function useSignOut(): UseMutationResult<void, Error, string> {
   const services = useServices();
   return useMutation({
     mutationFn: async (userId: string) => {
+      // Auth would queue the sign-out behind its stalled start-up, and complete it a minute later.
+      await waitForAuthState(services.firebase);
       await releaseUserNotifications(services, userId);
       await signOut(services.firebase.auth);
     },

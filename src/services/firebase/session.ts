@@ -12,6 +12,7 @@ import {
   type UserProfile,
 } from '../../features/account/userProfile';
 import { AppError } from '../../features/common/appError';
+import { logStorageError } from '../deviceStorage';
 import { getAuthUser, sendAuthRequest } from './authentication';
 import type { FirebaseClient } from './client';
 import { fetchDocument } from './reads';
@@ -83,7 +84,7 @@ function subscribeToUser(
 
   function handleProfile(profile: UserProfile | null): void {
     if (profile?.status === 'deleted') {
-      void signOut(client.auth);
+      signOut(client.auth).catch(logStorageError);
       return;
     }
     latestProfile = profile;

@@ -33,6 +33,7 @@ export const notifications: typeof tr.notifications = {
     sectionReminder: 'Section reminder',
   },
   access: {
+    settingsNotOpened: 'The settings could not be opened. Choose Rahle in your phone’s settings.',
     notRequested: 'Rahle needs your permission to send notifications.',
     allow: 'Allow',
     blocked: 'Rahle’s notifications are off in your phone’s settings, so none will arrive.',

@@ -31,6 +31,7 @@ export const notifications = {
     sectionReminder: 'Cüz hatırlatması',
   },
   access: {
+    settingsNotOpened: 'Ayarlar açılamadı. Telefonunuzun ayarlarından Rahle’yi seçin.',
     notRequested: 'Bildirim alabilmeniz için izin vermeniz gerekiyor.',
     allow: 'İzin ver',
     blocked: 'Rahle’nin bildirimleri telefonunuzun ayarlarında kapalı; hiçbir bildirim gelmeyecek.',
