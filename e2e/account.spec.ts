@@ -1,6 +1,6 @@
 import { storeReading } from '../dev/seed/readingDocuments';
-import { backdateDeletionRequest, readProfile, saveFeedback } from '../dev/testing/accountFixtures';
-import { saveSeller } from '../dev/testing/orderFixtures';
+import { backdateDeletionRequest, readProfile, storeFeedback } from '../dev/testing/accountFixtures';
+import { storeSeller } from '../dev/testing/orderFixtures';
 import { sampleSeller } from '../dev/testing/orderSamples';
 import { testLogins } from '../dev/testLogins';
 import { deleteDueAccounts } from '../functions/src/account/deleteDueAccounts';
@@ -75,7 +75,7 @@ test.describe('roles', () => {
   });
 
   test('newly granted staff can read the inbox without signing out', async ({ openDevice }) => {
-    await saveFeedback({ text: FEEDBACK_TEXT });
+    await storeFeedback({ text: FEEDBACK_TEXT });
     const device = await openDevice({ user, path: '/profile' });
     await expect(device.page.getByText(user.displayName)).toBeVisible();
 
@@ -107,7 +107,7 @@ test.describe('Profile', () => {
   });
 
   test('tells a non-member whom to ask', async ({ openDevice, t }) => {
-    await saveSeller();
+    await storeSeller();
     const { page } = await openDevice({ user, path: '/profile' });
 
     await getButton(page, t('account.membership.title')).click();
@@ -126,7 +126,7 @@ test.describe('Profile', () => {
   });
 
   test('shows a guest the privacy notice with its controller', async ({ openDevice, t }) => {
-    await saveSeller();
+    await storeSeller();
     const { page } = await openDevice({ path: '/profile' });
 
     await getButton(page, t('account.privacy.title')).click();
@@ -157,12 +157,12 @@ test.describe('feedback', () => {
 
     await sendFeedback(device);
 
-    await expect(device.page.getByText(t('errors.unreachable'))).toBeVisible();
+    await expect(device.page.getByText(t('errors.unconfirmed'))).toBeVisible();
     await expect(getField(device.page, t('account.feedback.label'))).toHaveValue(FEEDBACK_TEXT);
   });
 
   test('moves to the other segment once marked done', async ({ openDevice, t }) => {
-    await saveFeedback({ text: FEEDBACK_TEXT });
+    await storeFeedback({ text: FEEDBACK_TEXT });
     const device = await openDevice({ user: staff, path: '/profile' });
     await openStaffScreen(device, 'inbox');
 
@@ -175,7 +175,7 @@ test.describe('feedback', () => {
 
   test('that reports a reading leads staff to it', async ({ openDevice, t }) => {
     const readingId = await storeReading({ title: 'Şikâyet edilen hatim' });
-    await saveFeedback({ text: '', sender: user, readingId });
+    await storeFeedback({ text: '', sender: user, readingId });
     const device = await openDevice({ user: staff, path: '/profile' });
     await openStaffScreen(device, 'inbox');
 

@@ -1,6 +1,6 @@
 import { adminAuth } from '../dev/admin';
 import { createAccount } from '../dev/seed/accounts';
-import { countOrders, saveOrder, savePaidBook, saveSeller } from '../dev/testing/orderFixtures';
+import { countOrders, storeOrder, storePaidBook, storeSeller } from '../dev/testing/orderFixtures';
 import { sampleBook, sampleDetails } from '../dev/testing/orderSamples';
 import { buildTestLogin } from '../dev/testing/testUsers';
 import { testLogins } from '../dev/testLogins';
@@ -21,7 +21,7 @@ import { listDisplayedNotifications } from './support/notifications';
 
 const buyer = testLogins.user;
 
-test.beforeEach(() => Promise.all([saveSeller(), savePaidBook()]));
+test.beforeEach(() => Promise.all([storeSeller(), storePaidBook()]));
 
 test('acceptance 9: an order needs the contract, and its shipment notifies the buyer', async ({
   openDevice,
@@ -70,7 +70,7 @@ test.describe('the store', () => {
     openDevice,
     t,
   }) => {
-    await saveSeller({ returnCarrier: '' });
+    await storeSeller({ returnCarrier: '' });
     const device = await openDevice({ path: '/library' });
     await openStore(device);
 
@@ -122,7 +122,7 @@ test.describe('checkout', () => {
     await device.stallConnections(['functions']);
     await acceptAndOrder(device);
 
-    await savePaidBook({ priceTry: 190 });
+    await storePaidBook({ priceTry: 190 });
     await device.restoreConnections();
 
     const message = t('errors.priceChanged', { price: '₺190,00' });
@@ -158,7 +158,7 @@ test.describe('checkout', () => {
 
 test.describe('an order', () => {
   test('opens offline with its tracking code', async ({ openDevice }) => {
-    await saveOrder({ buyer, status: 'shipped' });
+    await storeOrder({ buyer, status: 'shipped' });
     const device = await openDevice({ user: buyer, path: '/orders' });
     await expect(getVisibleText(device, /-0001/)).toBeVisible();
 
@@ -171,7 +171,7 @@ test.describe('an order', () => {
 
   test('shows markup in its contract as text', async ({ openDevice, t }) => {
     const fullName = '<b>Ali</b> <img src=x>';
-    const orderId = await saveOrder({ buyer, details: { fullName } });
+    const orderId = await storeOrder({ buyer, details: { fullName } });
     const device = await openDevice({ user: buyer, path: `/orders/${orderId}` });
 
     await clickButton(device.page, t('orders.detail.contract'));
@@ -180,7 +180,7 @@ test.describe('an order', () => {
   });
 
   test('takes a withdrawal notice, which staff then see', async ({ openDevice, t }) => {
-    const orderId = await saveOrder({ buyer, status: 'shipped' });
+    const orderId = await storeOrder({ buyer, status: 'shipped' });
     const device = await openDevice({ user: buyer, path: `/orders/${orderId}` });
 
     await clickButton(device.page, t('orders.withdrawal.title'));
@@ -197,8 +197,8 @@ test.describe('an order', () => {
 
 test.describe('staff', () => {
   test('find an order in any status by its number', async ({ openDevice, t }) => {
-    await saveOrder({ buyer });
-    await saveOrder({ buyer, status: 'delivered' });
+    await storeOrder({ buyer });
+    await storeOrder({ buyer, status: 'delivered' });
     const { page } = await openStaffOrders(openDevice);
 
     await page.getByLabel(t('orders.staff.search')).fill('2');
@@ -207,7 +207,7 @@ test.describe('staff', () => {
   });
 
   test('are offered only the legal next step', async ({ openDevice, t }) => {
-    await saveOrder({ buyer, status: 'shipped' });
+    await storeOrder({ buyer, status: 'shipped' });
     const { page } = await openStaffOrders(openDevice);
     await clickButton(page, t('orders.statuses.shipped'));
 
@@ -222,7 +222,7 @@ test.describe('staff', () => {
   });
 
   test('see a cancelled order leave the list that they return to', async ({ openDevice, t }) => {
-    await saveOrder({ buyer });
+    await storeOrder({ buyer });
     const device = await openStaffOrders(openDevice);
     await clickButton(device.page, sampleDetails.fullName);
 

@@ -1,6 +1,6 @@
 import { adminFirestore } from '../dev/admin';
 import { storeReading } from '../dev/seed/readingDocuments';
-import { getStoredSections } from '../dev/testing/storedReadings';
+import { readSections } from '../dev/testing/storedReadings';
 import { testLogins } from '../dev/testLogins';
 import { expect, test } from './support/fixtures';
 import {
@@ -176,7 +176,7 @@ test.describe('without the server', () => {
     await pressInSectionSheet(device, 6, t('readings.section.take'));
 
     await expect(getCell(device, 6, 'taken')).toBeVisible();
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { sectionNumber: 6 },
       { sectionNumber: 9 },
     ]);

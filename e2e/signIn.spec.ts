@@ -62,7 +62,7 @@ test.describe('registration', () => {
     const device = await openDevice({ path: '/profile' });
     await device.refuseConnections(['functions']);
     await submitRegistration(device);
-    await expect(device.page.getByText(t('errors.unreachable'))).toBeVisible();
+    await expect(device.page.getByText(t('errors.unconfirmed'))).toBeVisible();
     await device.restoreConnections();
 
     await getButton(device.page, t('account.register.submit')).click();

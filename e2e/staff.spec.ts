@@ -31,7 +31,7 @@ test('keeps the typed text when the server refuses connections', async ({ openDe
 
   await clickButton(device.page, t('common.save'));
 
-  await expect(device.page.getByRole('alert')).toHaveText(t('errors.unreachable'));
+  await expect(device.page.getByRole('alert')).toHaveText(t('errors.unconfirmed'));
   await expect(device.page.getByLabel(t('staff.sayings.text'))).toHaveValue(
     'Yeni bir deneme metni',
   );

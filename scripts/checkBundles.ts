@@ -14,5 +14,4 @@ void runScript(async () => {
   console.log(await checkReleaseBundle('android', OUTPUT_DIRECTORY));
   console.log(await checkReleaseBundle('ios', OUTPUT_DIRECTORY));
   console.log(await checkDevEntryPoint(OUTPUT_DIRECTORY));
-  return 0;
 });

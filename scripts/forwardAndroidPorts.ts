@@ -12,5 +12,4 @@ void runScript(async () => {
       );
     }
   }
-  return 0;
 });

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { emulatorEnvironment } from '../dev/emulatorEnvironment';
 import { emailSchema } from '../src/features/common/schemas';
+import { runScript, ScriptError } from './tooling/processes';
 
 const USAGE = 'Usage: npm run staff:grant -- <email> [--emulator]';
 
@@ -11,12 +12,12 @@ async function grantStaff(): Promise<void> {
   });
   const { data: email } = emailSchema.safeParse(positionals[0]);
   if (!email || positionals.length > 1) {
-    throw new Error(`Expected one e-mail address, received "${positionals.join(' ')}". ${USAGE}`);
+    throw new ScriptError(`Expected one e-mail address, received "${positionals.join(' ')}". ${USAGE}`);
   }
   if (values.emulator) {
     Object.assign(process.env, emulatorEnvironment);
   } else if (!process.env.GOOGLE_APPLICATION_CREDENTIALS) {
-    throw new Error(
+    throw new ScriptError(
       'Set GOOGLE_APPLICATION_CREDENTIALS to a service account key file of the Firebase project, ' +
         'or pass --emulator while `npm run dev` is running.',
     );
@@ -28,7 +29,4 @@ async function grantStaff(): Promise<void> {
   console.log(`${email} is now staff.`);
 }
 
-grantStaff().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+void runScript(grantStaff);

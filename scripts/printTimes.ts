@@ -3,22 +3,23 @@ import { calculatePrayerMonth } from '../functions/src/prayerTimes/calculatePray
 import { searchCities } from '../functions/src/prayerTimes/cityIndex';
 import { describeCityLocation } from '../src/features/prayerTimes/city';
 import { PRAYER_NAMES } from '../src/features/prayerTimes/prayerDay';
+import { runScript, ScriptError } from './tooling/processes';
 
 const USAGE = 'Usage: npm run --silent times:print -- --city "Köln" --year 2027';
 
-function printTimes(): void {
+async function printTimes(): Promise<void> {
   const { city: query, year } = parseArgs({
     options: { city: { type: 'string' }, year: { type: 'string' } },
   }).values;
   if (!query || !year) {
-    throw new Error('--city and --year are required');
+    throw new ScriptError(`--city and --year are required. ${USAGE}`);
   }
   if (!/^20\d\d$/.test(year)) {
-    throw new Error(`--year must be from 2000 to 2099, received "${year}"`);
+    throw new ScriptError(`--year must be from 2000 to 2099, received "${year}"`);
   }
   const [city] = searchCities(query);
   if (!city) {
-    throw new Error(`--city matches no city, received "${query}"`);
+    throw new ScriptError(`--city matches no city, received "${query}"`);
   }
 
   const rows = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'))
@@ -29,9 +30,4 @@ function printTimes(): void {
   console.log([['date', ...PRAYER_NAMES, 'hijri'], ...rows].map((row) => row.join(',')).join('\n'));
 }
 
-try {
-  printTimes();
-} catch (error) {
-  console.error(`${(error as Error).message}\n${USAGE}`);
-  process.exitCode = 1;
-}
+void runScript(printTimes);

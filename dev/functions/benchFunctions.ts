@@ -11,3 +11,6 @@ export const runBareTransaction = onCall({ region: FUNCTIONS_REGION }, async () 
   });
   return null;
 });
+
+/** The benchmarks' baseline for a callable that touches no database. */
+export const runEmptyCall = onCall({ region: FUNCTIONS_REGION }, () => null);

@@ -1,9 +1,9 @@
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import { createFakePushService } from '../fakes/fakePushService';
+import { MEDIA_BASE_URL } from '../media/mediaSettings';
 import { HOST, PORTS } from '../settings';
-import { runBareTransaction } from './benchFunctions';
-import { runEmptyCall } from './runEmptyCall';
+import { runBareTransaction, runEmptyCall } from './benchFunctions';
 
 const functions = createFunctions({
   mailer: createSmtpMailer(() => ({
@@ -12,7 +12,7 @@ const functions = createFunctions({
     from: 'Rahle <rahle@example.com>',
   })),
   pushSender: createFakePushService(),
-  getMediaBaseUrl: () => `http://${HOST}:${PORTS.media}`,
+  getMediaBaseUrl: () => MEDIA_BASE_URL,
 });
 
 export = { ...functions, runBareTransaction, runEmptyCall };

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from '../../src/features/common/dates';
-import { saveOrder, savePaidBook, saveSeller } from '../testing/orderFixtures';
+import { storeOrder, storePaidBook, storeSeller } from '../testing/orderFixtures';
 import type { SeedContext } from './seedContext';
 
 export async function seedOrders({ logins }: SeedContext): Promise<void> {
-  await saveSeller();
-  const mevlid = await savePaidBook({ createdAt: Date.UTC(2026, 3, 1) });
-  const divan = await savePaidBook({
+  await storeSeller();
+  const mevlid = await storePaidBook({ createdAt: Date.UTC(2026, 3, 1) });
+  const divan = await storePaidBook({
     id: 'paid-divan',
     title: 'Divan’dan Seçmeler',
     author: 'Yunus Emre',
@@ -14,7 +14,7 @@ export async function seedOrders({ logins }: SeedContext): Promise<void> {
     stock: 3,
     createdAt: Date.UTC(2026, 2, 1),
   });
-  const primer = await savePaidBook({
+  const primer = await storePaidBook({
     id: 'paid-elifba',
     title: 'Elifba',
     author: 'Örnek Vakfı Yayınları',
@@ -23,7 +23,7 @@ export async function seedOrders({ logins }: SeedContext): Promise<void> {
     stock: 120,
     createdAt: Date.UTC(2026, 1, 1),
   });
-  await savePaidBook({
+  await storePaidBook({
     id: 'paid-mesnevi',
     title: 'Mesnevî (Altı Cilt, Kutulu Takım)',
     author: 'Mevlânâ Celâleddîn-i Rûmî',
@@ -34,9 +34,9 @@ export async function seedOrders({ logins }: SeedContext): Promise<void> {
 
   const now = Date.now();
   const buyer = logins.user;
-  await saveOrder({ buyer, book: divan, status: 'delivered', placedAt: now - 9 * DAY_MS });
-  await saveOrder({ buyer, book: mevlid, status: 'shipped', placedAt: now - 4 * DAY_MS });
-  await saveOrder({
+  await storeOrder({ buyer, book: divan, status: 'delivered', placedAt: now - 9 * DAY_MS });
+  await storeOrder({ buyer, book: mevlid, status: 'shipped', placedAt: now - 4 * DAY_MS });
+  await storeOrder({
     buyer: logins.secondUser,
     book: mevlid,
     details: { quantity: 1, fullName: logins.secondUser.displayName },
@@ -44,5 +44,5 @@ export async function seedOrders({ logins }: SeedContext): Promise<void> {
     placedAt: now - 2 * DAY_MS,
     withdrawalNote: 'Aynı kitap hediye geldi.',
   });
-  await saveOrder({ buyer, book: primer, details: { quantity: 3 }, placedAt: now - HOUR_MS });
+  await storeOrder({ buyer, book: primer, details: { quantity: 3 }, placedAt: now - HOUR_MS });
 }

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { getInitials } from '../../src/features/account/initials';
-import { addDays } from '../../src/features/common/dates';
-import { getTurkeyDate } from '../../src/features/readings/dueDate';
+import { addDays, getTurkeyDate } from '../../src/features/common/dates';
 import { summarizeSections, type GroupReading } from '../../src/features/readings/groupReading';
 import type { Section } from '../../src/features/readings/section';
 import { adminFirestore } from '../admin';

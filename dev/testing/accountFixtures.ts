@@ -73,7 +73,7 @@ export interface FeedbackOptions {
 }
 
 /** Writes feedback, or a report if it has a `readingId`, as `submitFeedback` would. */
-export async function saveFeedback({
+export async function storeFeedback({
   text,
   sender,
   readingId,

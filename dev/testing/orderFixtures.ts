@@ -39,11 +39,11 @@ export interface OrderOptions {
   withdrawalNote?: string;
 }
 
-export async function saveSeller(overrides?: Partial<FoundationSettings>): Promise<void> {
+export async function storeSeller(overrides?: Partial<FoundationSettings>): Promise<void> {
   await adminFirestore.doc(FOUNDATION_SETTINGS_PATH).set({ ...sampleSeller, ...overrides });
 }
 
-export async function savePaidBook(overrides?: Partial<PaidBook>): Promise<PaidBook> {
+export async function storePaidBook(overrides?: Partial<PaidBook>): Promise<PaidBook> {
   const book = { ...sampleBook, ...overrides };
   const { id, createdAt, updatedAt, ...fields } = book;
   await adminFirestore.doc(`books/${id}`).set({
@@ -104,7 +104,7 @@ export function buildSampleOrder(
 }
 
 /** Writes an order in any state, without reserving stock or sending mail. Returns its id. */
-export async function saveOrder(options: OrderOptions): Promise<string> {
+export async function storeOrder(options: OrderOptions): Promise<string> {
   const counter = adminFirestore.doc(ORDER_COUNTER_PATH);
   const order = adminFirestore.collection('orders').doc();
   await adminFirestore.runTransaction(async (transaction) => {

@@ -29,7 +29,7 @@ export function buildSection(sectionNumber: number, overrides: Partial<Section> 
   };
 }
 
-export function buildParticipant(overrides: Partial<CurrentUser> = {}): CurrentUser {
+export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentUser {
   return {
     id: 'user',
     email: 'user@example.com',

@@ -2,19 +2,19 @@ import { groupReadingSchema, type GroupReading } from '../../src/features/readin
 import { sectionSchema, type Section } from '../../src/features/readings/section';
 import { adminFirestore } from '../admin';
 
-export async function getStoredReading(readingId: string): Promise<GroupReading> {
+export async function readReading(readingId: string): Promise<GroupReading> {
   const snapshot = await adminFirestore.doc(`readings/${readingId}`).get();
   return groupReadingSchema.parse({ ...snapshot.data(), id: readingId });
 }
 
 /** The taken and finished sections. */
-export async function getStoredSections(readingId: string): Promise<Section[]> {
+export async function readSections(readingId: string): Promise<Section[]> {
   const sections = adminFirestore.collection(`readings/${readingId}/sections`);
   const { docs } = await sections.orderBy('sectionNumber').get();
   return docs.map((snapshot) => sectionSchema.parse(snapshot.data()));
 }
 
-export async function getStoredHeldNumbers(
+export async function readHeldNumbers(
   readingId: string,
   userId: string,
 ): Promise<number[] | undefined> {

@@ -74,8 +74,6 @@ const AUTH_CASES = {
 
 for (const fault of FAULTS) {
   test.describe(`after ${fault}`, () => {
-    const callError = t(fault === 'stallConnections' ? 'errors.unconfirmed' : 'errors.unreachable');
-
     for (const [name, request] of Object.entries(AUTH_CASES)) {
       test(`${name} succeeds at a second attempt`, async ({ openDevice }) => {
         const device = await openScenario(openDevice, request);
@@ -101,7 +99,7 @@ for (const fault of FAULTS) {
       const submitButton = getControl(device, t('account.register.completeSubmit'));
 
       await submitUnderFault(device, submitButton, fault, 'functions');
-      await expect(getVisibleText(device, callError)).toBeVisible();
+      await expect(getVisibleText(device, t('errors.unconfirmed'))).toBeVisible();
       await device.restoreConnections();
       await submitButton.click();
 
@@ -117,7 +115,7 @@ for (const fault of FAULTS) {
       const submitButton = getControl(device, t('account.signInCode.send'));
 
       await submitUnderFault(device, submitButton, fault, 'functions');
-      await expect(getVisibleText(device, callError)).toBeVisible();
+      await expect(getVisibleText(device, t('errors.unconfirmed'))).toBeVisible();
       await device.restoreConnections();
       await submitButton.click();
 
@@ -140,7 +138,7 @@ for (const fault of FAULTS) {
         await submitUnderFault(device, submitButton, fault, server);
         await getVisibleText(
           device,
-          server === 'auth' ? t('errors.unreachable') : callError,
+          t(server === 'auth' ? 'errors.unreachable' : 'errors.unconfirmed'),
         ).waitFor();
         await device.restoreConnections();
         await submitButton.click();

@@ -1,6 +1,6 @@
 import { storeReading } from '../../dev/seed/readingDocuments';
 import { backdateDeletionRequest, readProfile } from '../../dev/testing/accountFixtures';
-import { saveOrder, saveSeller } from '../../dev/testing/orderFixtures';
+import { storeOrder, storeSeller } from '../../dev/testing/orderFixtures';
 import { testLogins } from '../../dev/testLogins';
 import { getTranslator } from '../../src/i18n/locales/translate';
 import {
@@ -125,7 +125,7 @@ const CALL_CASES: Record<string, WriteCase & { result?: string }> = {
       SEEDED_TEXT,
       t('orders.staff.actions.shipped.label'),
     ),
-    seed: () => saveOrder({ buyer: user, book: paidBook, status: 'confirmed' }),
+    seed: () => storeOrder({ buyer: user, book: paidBook, status: 'confirmed' }),
     inputs: { [t('orders.staff.trackingCode')]: 'TR123456' },
     submitLabel: t('orders.staff.actions.shipped.confirm'),
     result: t('orders.staff.actions.delivered.label'),
@@ -199,7 +199,7 @@ const CALL_CASES: Record<string, WriteCase & { result?: string }> = {
   },
   'the foundation’s details': {
     ...inStaffArea(t('staff.foundation.title')),
-    seed: saveSeller,
+    seed: storeSeller,
     inputs: { [t('staff.foundation.name')]: TYPED_TEXT },
     submitLabel: t('common.save'),
     ...expectValues('foundationSettings', 'name', TYPED_TEXT),
@@ -213,7 +213,7 @@ test.describe('a call that is refused, and then lands after its timeout, is stor
       const submitButton = getControl(device, call.submitLabel);
 
       await submitUnderFault(device, submitButton, 'refuseConnections', 'functions');
-      await expect(getVisibleText(device, t('errors.unreachable'))).toBeVisible();
+      await expect(getVisibleText(device, t('errors.unconfirmed'))).toBeVisible();
       await submitUnderFault(device, submitButton, 'stallConnections', 'functions');
       await expect(getVisibleText(device, t('errors.unconfirmed'))).toBeVisible();
       await expectInputsKept(device, call);
@@ -235,7 +235,7 @@ test('a calendar that is filled after the timeout needs no second fill', async (
   const device = await openScenario(openDevice, inStaffArea(t('staff.holyDays.title')));
   const fillButton = getControl(device, t('staff.holyDays.fill'));
   await submitUnderFault(device, fillButton, 'refuseConnections', 'functions');
-  await getVisibleText(device, t('errors.unreachable')).waitFor();
+  await getVisibleText(device, t('errors.unconfirmed')).waitFor();
   await submitUnderFault(device, fillButton, 'stallConnections', 'functions');
   await getVisibleText(device, t('errors.unconfirmed')).waitFor();
   await device.restoreConnections();

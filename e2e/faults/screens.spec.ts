@@ -1,4 +1,4 @@
-import { saveSeller } from '../../dev/testing/orderFixtures';
+import { storeSeller } from '../../dev/testing/orderFixtures';
 import { sampleSeller } from '../../dev/testing/orderSamples';
 import { createCityStorage, createSavedDays, ISTANBUL } from '../../dev/testing/prayerTimes';
 import { testLogins } from '../../dev/testLogins';
@@ -96,7 +96,7 @@ const SCREEN_CASES = {
     path: '/notifications',
     content: t('notifications.orderStatus.shipped'),
   },
-  'the privacy notice': { seed: saveSeller, path: '/privacy', content: sampleSeller.name },
+  'the privacy notice': { seed: storeSeller, path: '/privacy', content: sampleSeller.name },
   'the staff’s orders': { ...inStaffArea(t('staff.orders')), seed: seeds.order },
   'the staff’s inbox': { ...inStaffArea(t('staff.inbox')), seed: seeds.feedback },
   'the staff’s sayings': { ...inStaffArea(t('staff.sayings.title')), seed: seeds.saying },

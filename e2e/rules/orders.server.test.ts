@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 import { adminFirestore } from '../../dev/admin';
-import { saveOrder } from '../../dev/testing/orderFixtures';
+import { storeOrder } from '../../dev/testing/orderFixtures';
 import {
   createGuestFirestore,
   createRulesUser,
@@ -32,7 +32,7 @@ beforeAll(async () => {
     otherUser: await createRulesUser({ isMember: true }),
     staff: await createRulesUser({ isStaff: true }),
   };
-  orderPath = `orders/${await saveOrder({ buyer: users.buyer })}`;
+  orderPath = `orders/${await storeOrder({ buyer: users.buyer })}`;
 });
 
 describe('reading', () => {

@@ -1,7 +1,7 @@
 import { adminAuth } from '../../dev/admin';
 import { createAccount } from '../../dev/seed/accounts';
-import { backdateDeletionRequest, saveFeedback } from '../../dev/testing/accountFixtures';
-import { saveSeller } from '../../dev/testing/orderFixtures';
+import { backdateDeletionRequest, storeFeedback } from '../../dev/testing/accountFixtures';
+import { storeSeller } from '../../dev/testing/orderFixtures';
 import { buildTestLogin } from '../../dev/testing/testUsers';
 import { testLogins } from '../../dev/testLogins';
 import {
@@ -23,7 +23,7 @@ const unverifiedUser = buildTestLogin({
 });
 
 test('a guest’s screens', async ({ openDevice, capture, t }) => {
-  await saveSeller();
+  await storeSeller();
   const { page } = await openDevice({ path: '/profile' });
   const goBack = () => getButton(page, t('common.back')).click();
   await expect(page.getByText(t('account.profile.guestTitle'))).toBeVisible();
@@ -90,7 +90,7 @@ test('registration', async ({ openDevice, capture, t }) => {
 });
 
 test('a user’s profile', async ({ openDevice, capture, t }) => {
-  await saveSeller();
+  await storeSeller();
   const { page } = await openDevice({ user, path: '/profile' });
   await expect(page.getByText(user.displayName)).toBeVisible();
   await capture('profile-user', FULL_HEIGHT);
@@ -167,9 +167,9 @@ test('inbox', async ({ openDevice, capture, t }) => {
   await expect(device.page.getByText(t('account.inbox.open.emptyTitle'))).toBeVisible();
   await capture('inbox-empty');
 
-  await saveFeedback({ text: 'Sabah namazı bildirimi çok işime yarıyor. Emeğinize sağlık.' });
-  await saveFeedback({ sender: user, text: 'Kitaplıkta çocuklar için de eser bulunabilir mi?' });
-  await saveFeedback({
+  await storeFeedback({ text: 'Sabah namazı bildirimi çok işime yarıyor. Emeğinize sağlık.' });
+  await storeFeedback({ sender: user, text: 'Kitaplıkta çocuklar için de eser bulunabilir mi?' });
+  await storeFeedback({
     sender: secondUser,
     text: 'Niyette telefon numarası var.',
     readingId: 'id',
@@ -183,7 +183,7 @@ test('inbox', async ({ openDevice, capture, t }) => {
 });
 
 test('resolved inbox', async ({ openDevice, capture, t }) => {
-  await saveFeedback({ sender: user, text: 'Kitaplıkta çocuklar için de eser bulunabilir mi?' });
+  await storeFeedback({ sender: user, text: 'Kitaplıkta çocuklar için de eser bulunabilir mi?' });
   const device = await openDevice({ user: staff, path: '/profile' });
   const { page } = device;
   await openStaffScreen(device, 'inbox');

@@ -1,7 +1,7 @@
 import { createAccount } from '../../dev/seed/accounts';
 import { seedOrders } from '../../dev/seed/orders';
 import { runSeeds } from '../../dev/seed/seedContext';
-import { saveOrder, savePaidBook, saveSeller } from '../../dev/testing/orderFixtures';
+import { storeOrder, storePaidBook, storeSeller } from '../../dev/testing/orderFixtures';
 import { buildTestLogin } from '../../dev/testing/testUsers';
 import { testLogins } from '../../dev/testLogins';
 import {
@@ -37,7 +37,7 @@ test('store', async ({ openDevice, capture, t }) => {
   await getVisibleText(device, t('orders.terms.delivery')).waitFor();
   await capture('book', FULL_HEIGHT);
 
-  await saveSeller({ paymentInstructions: '' });
+  await storeSeller({ paymentInstructions: '' });
   await getVisibleText(device, t('errors.orderingUnavailable')).waitFor();
   await capture('book-unavailable');
 
@@ -47,7 +47,7 @@ test('store', async ({ openDevice, capture, t }) => {
 });
 
 test('checkout', async ({ openDevice, capture, t }) => {
-  await Promise.all([saveSeller(), savePaidBook()]);
+  await Promise.all([storeSeller(), storePaidBook()]);
   const device = await openOrderForm(openDevice);
   await submitOrderForm(device);
   await getVisibleText(device, t('errors.invalidPhone')).waitFor();
@@ -61,7 +61,7 @@ test('checkout', async ({ openDevice, capture, t }) => {
   await getOrderButton(device).waitFor();
   await capture('review', FULL_HEIGHT);
 
-  await savePaidBook({ priceTry: 190 });
+  await storePaidBook({ priceTry: 190 });
   await getVisibleText(device, /₺190/).waitFor();
   await getOrderButton(device).scrollIntoViewIfNeeded();
   await capture('review-price-changed');
@@ -73,7 +73,7 @@ test('checkout', async ({ openDevice, capture, t }) => {
 
 test('unverified buyer', async ({ openDevice, capture, t }) => {
   const user = buildTestLogin({ isEmailVerified: false, email: 'ali@example.com' });
-  await Promise.all([saveSeller(), savePaidBook(), createAccount(user)]);
+  await Promise.all([storeSeller(), storePaidBook(), createAccount(user)]);
   const device = await openOrderForm(openDevice, user);
   await getVisibleText(device, t('account.verification.title')).waitFor();
   await capture('form-unverified');
@@ -86,7 +86,7 @@ test('unverified buyer', async ({ openDevice, capture, t }) => {
 test('my orders', async ({ openDevice, capture, t }) => {
   const buyer = testLogins.user;
   await runSeeds([seedOrders]);
-  await saveOrder({ buyer, status: 'cancelled', withdrawalNote: '' });
+  await storeOrder({ buyer, status: 'cancelled', withdrawalNote: '' });
   const device = await openDevice({ user: buyer, path: '/orders' });
   const { page } = device;
   await getVisibleText(device, /-0005/).waitFor();
@@ -138,7 +138,7 @@ test('staff without orders', async ({ openDevice, capture, t }) => {
 
 test('staff', async ({ openDevice, capture, t }) => {
   await runSeeds([seedOrders]);
-  await saveOrder({
+  await storeOrder({
     buyer: testLogins.member,
     details: { fullName: 'Abdurrahman Muhammed Emin Karaosmanoğlu', quantity: 10 },
     withdrawalNote: '',

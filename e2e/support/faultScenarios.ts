@@ -1,10 +1,10 @@
 import { adminFirestore } from '../../dev/admin';
 import { publishRecording } from '../../dev/audio/publishRecording';
 import { storeReading } from '../../dev/seed/readingDocuments';
-import { readProfile, saveFeedback } from '../../dev/testing/accountFixtures';
+import { readProfile, storeFeedback } from '../../dev/testing/accountFixtures';
 import { buildSaying } from '../../dev/testing/buildSaying';
 import { buildHolyDayOn, buildNotificationRecord } from '../../dev/testing/notificationFixtures';
-import { saveOrder, savePaidBook, saveSeller } from '../../dev/testing/orderFixtures';
+import { storeOrder, storePaidBook, storeSeller } from '../../dev/testing/orderFixtures';
 import { sampleBook } from '../../dev/testing/orderSamples';
 import { storeNotificationRecords } from '../../dev/testing/storeNotificationRecords';
 import { storeSayings } from '../../dev/testing/storeSayings';
@@ -41,9 +41,9 @@ export const seeds = {
   freeBook: () => publishReaderBook({ title: SEEDED_TEXT }),
   recording: () =>
     publishRecording(adminFirestore, { id: 'a', title: SEEDED_TEXT, durationSec: 60 }),
-  store: () => Promise.all([saveSeller(), savePaidBook(paidBook)]),
-  order: () => Promise.all([saveSeller(), saveOrder({ buyer: user, book: paidBook })]),
-  feedback: () => saveFeedback({ text: SEEDED_TEXT }),
+  store: () => Promise.all([storeSeller(), storePaidBook(paidBook)]),
+  order: () => Promise.all([storeSeller(), storeOrder({ buyer: user, book: paidBook })]),
+  feedback: () => storeFeedback({ text: SEEDED_TEXT }),
   record: () => storeNotificationRecords([buildNotificationRecord({ userId: user.id })]),
   reading: () =>
     storeReading({ id: 'a', title: SEEDED_TEXT, holdings: [{ holder: member, taken: [9] }] }),

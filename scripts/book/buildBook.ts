@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
+import { runScript, ScriptError } from '../tooling/processes';
 import { convertEpub } from './convertEpub';
 import { writeBookFiles } from './writeBookFiles';
 
@@ -14,7 +15,7 @@ async function buildBook(): Promise<void> {
   const [epubPath] = positionals;
   const outputDirectory = values['output-directory'];
   if (!epubPath || positionals.length > 1 || !outputDirectory) {
-    throw new Error(USAGE);
+    throw new ScriptError(USAGE);
   }
 
   const book = await convertEpub(await readFile(epubPath));
@@ -33,7 +34,4 @@ Upload the files to the media base URL, then enter these in the staff area, as a
   Cover key    ${coverKey ?? '(leave empty: the EPUB has no cover, so the app draws one)'}`);
 }
 
-buildBook().catch((error: Error) => {
-  console.error(`book:build failed: ${error.message}`);
-  process.exitCode = 1;
-});
+void runScript(buildBook);

@@ -1,2 +1,4 @@
-/** A reason to refuse a book. `book:build` prints the message without a stack trace. */
-export class ConversionError extends Error {}
+import { ScriptError } from '../tooling/processes';
+
+/** A reason to refuse a book. */
+export class ConversionError extends ScriptError {}

@@ -12,7 +12,7 @@ const RESIZE_OPTIONS = { fit: 'inside', withoutEnlargement: true } as const;
 
 export type AddWarning = (message: string) => void;
 
-// Black line art on a transparent ground would vanish in the dark theme.
+// Black line art on a transparent background would vanish in the dark theme.
 function loadImage(bytes: Uint8Array): Sharp {
   return sharp(bytes).autoOrient().flatten({ background: 'white' });
 }
@@ -70,7 +70,7 @@ function readSource(archive: Archive, documentPath: string, element: Element): U
   return readImage(archive, documentPath, src ?? href ?? xlinkHref ?? '');
 }
 
-/** Embeds each image at phone size. A remote or unreadable one gives way to its description. */
+/** Embeds each image at phone size. A remote or unreadable one is replaced by its description. */
 export async function embedImages(
   archive: Archive,
   { path, body }: SpineDocument,

@@ -41,7 +41,7 @@ function readXhtml(archive: Archive, { path, mediaType }: ManifestItem): string 
     return `<body><p><img src="${encodeURIComponent(posix.basename(path))}"/></p></body>`;
   }
   const xhtml = readText(archive, path);
-  // The parser is lenient, and would pass half a chapter without a word.
+  // The parser is lenient, and would pass half a chapter without an error.
   if (!/<\/(html|body)\s*>/i.test(xhtml)) {
     throw new ConversionError(`the book is damaged: ${path} is cut off or is not XHTML`);
   }

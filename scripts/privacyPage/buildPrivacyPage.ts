@@ -7,6 +7,7 @@ import {
   FOUNDATION_SETTINGS_PATH,
   foundationSettingsSchema,
 } from '../../src/features/foundation/foundationSettings';
+import { runScript, ScriptError } from '../tooling/processes';
 import { renderPrivacyPage } from './renderPrivacyPage';
 
 async function buildPrivacyPages(): Promise<void> {
@@ -16,7 +17,7 @@ async function buildPrivacyPages(): Promise<void> {
   const outputDirectory = values['output-directory'];
   const snapshot = await firestore.doc(FOUNDATION_SETTINGS_PATH).get();
   if (!snapshot.exists) {
-    throw new Error(
+    throw new ScriptError(
       `${FOUNDATION_SETTINGS_PATH} is missing; enter the foundation's details in the staff area`,
     );
   }
@@ -29,7 +30,4 @@ async function buildPrivacyPages(): Promise<void> {
   }
 }
 
-buildPrivacyPages().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+void runScript(buildPrivacyPages);

@@ -83,12 +83,14 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 }
 
 function reportFailure(error: unknown): number {
-  console.error(error instanceof ScriptError ? error.message : error);
+  // An error with a `code`, such as a missing file or an unknown option, explains itself too.
+  const isExpected = error instanceof ScriptError || (error instanceof Error && 'code' in error);
+  console.error(isExpected ? error.message : error);
   return 1;
 }
 
 /** Runs `main` until it ends or a signal arrives, stops every child process, and exits. */
-export async function runScript(main: () => Promise<number>): Promise<never> {
+export async function runScript(main: () => Promise<number | void>): Promise<never> {
   const interruption = new Promise<number>((resolve) => {
     for (const signal of STOP_SIGNALS) {
       process.on(signal, () => resolve(INTERRUPTED_EXIT_CODE));
@@ -96,5 +98,5 @@ export async function runScript(main: () => Promise<number>): Promise<never> {
   });
   const exitCode = await Promise.race([main(), interruption]).catch(reportFailure);
   await stopProcesses();
-  process.exit(exitCode);
+  process.exit(exitCode ?? 0);
 }

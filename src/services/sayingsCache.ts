@@ -20,7 +20,7 @@ const chunkSchema = z.object({ syncedUntil: z.number(), sayings: z.array(sayingS
 
 export type SayingsManifest = z.infer<typeof manifestSchema>;
 
-export const sayingsManifestEntry: StorageEntry<SayingsManifest> = {
+export const SAYINGS_MANIFEST_ENTRY: StorageEntry<SayingsManifest> = {
   key: 'sayings/manifest',
   version: 1,
   schema: manifestSchema,
@@ -46,7 +46,7 @@ function readChunk(
 
 /** Every active saying, or undefined unless the device has all of them. */
 export function readSavedSayings(storage: DeviceStorage): Saying[] | undefined {
-  const manifest = storage.read(sayingsManifestEntry);
+  const manifest = storage.read(SAYINGS_MANIFEST_ENTRY);
   if (!manifest) {
     return undefined;
   }
@@ -58,7 +58,7 @@ export function readSavedSayings(storage: DeviceStorage): Saying[] | undefined {
 
 /** Null if the foundation has no sayings; undefined if the device does not have that day's. */
 export function readDailySaying(storage: DeviceStorage, date: string): Saying | null | undefined {
-  const manifest = storage.read(sayingsManifestEntry);
+  const manifest = storage.read(SAYINGS_MANIFEST_ENTRY);
   if (!manifest) {
     return undefined;
   }
@@ -81,5 +81,5 @@ export async function saveSayings(
     }),
   );
   const manifest = { ...createSayingSchedule(sayings), syncedUntil };
-  await Promise.all([...chunkWrites, storage.write(sayingsManifestEntry, manifest)]);
+  await Promise.all([...chunkWrites, storage.write(SAYINGS_MANIFEST_ENTRY, manifest)]);
 }

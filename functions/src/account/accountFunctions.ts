@@ -23,7 +23,7 @@ import { deleteExpiredDocuments } from './deleteDocuments';
 import { deleteDueAccounts } from './deleteDueAccounts';
 import { cancelDeletion, scheduleDeletion } from './deletionRequests';
 import { eraseAccountOfDeletedSignIn } from './eraseAccount';
-import { markFeedback, storeFeedback } from './feedback';
+import { setFeedbackResolved, storeFeedback } from './feedback';
 import { findUsers } from './findUsers';
 import { applyRoles } from './roles';
 import { exchangeSignInCode, mailSignInCode, queueSignInCodeRequest } from './signInCodes';
@@ -70,7 +70,7 @@ export function createAccountFunctions({ mailer }: FunctionDependencies): object
     setFeedbackResolved: createCallable(
       setFeedbackResolvedContract,
       async ({ feedbackId, isResolved }) => {
-        await markFeedback(feedbackId, isResolved);
+        await setFeedbackResolved(feedbackId, isResolved);
         return null;
       },
     ),

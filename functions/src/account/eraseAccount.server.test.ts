@@ -9,9 +9,9 @@ import {
   backdateDeletionRequest,
   readAllDocuments,
   readProfile,
-  saveFeedback,
+  storeFeedback,
 } from '../../../dev/testing/accountFixtures';
-import { saveOrder, savePaidBook, saveSeller } from '../../../dev/testing/orderFixtures';
+import { storeOrder, storePaidBook, storeSeller } from '../../../dev/testing/orderFixtures';
 import { resetData } from '../../../dev/testing/resetData';
 import { buildTestLogin, createTestUser } from '../../../dev/testing/testUsers';
 import { waitUntil } from '../../../dev/testing/waitUntil';
@@ -35,7 +35,7 @@ async function createAccountWithData() {
   const { displayName, phone, address, intention } = PERSON;
   const user = buildTestLogin({ displayName, isMember: true });
   const userId = user.id;
-  await Promise.all([createTestLogins(), createAccount(user), saveSeller(), savePaidBook()]);
+  await Promise.all([createTestLogins(), createAccount(user), storeSeller(), storePaidBook()]);
   await adminFirestore.doc(`users/${userId}`).update({ phone });
 
   const holdings = [
@@ -46,10 +46,10 @@ async function createAccountWithData() {
   await storeReading({ id: 'created', createdBy: userId, title: displayName, intention, holdings });
 
   const order = { buyer: user, details: { fullName: displayName, phone, address }, placedAt: 0 };
-  await saveOrder({ ...order, status: 'delivered', withdrawalNote: `${displayName}, ${phone}` });
-  const shippedOrderId = await saveOrder({ ...order, status: 'shipped' });
+  await storeOrder({ ...order, status: 'delivered', withdrawalNote: `${displayName}, ${phone}` });
+  const shippedOrderId = await storeOrder({ ...order, status: 'shipped' });
 
-  await saveFeedback({ sender: user, text: `Beni ${phone} numarasından arayın.` });
+  await storeFeedback({ sender: user, text: `Beni ${phone} numarasından arayın.` });
   await adminFirestore.doc(`notificationPrefs/${userId}`).set({ pushToken: 'token' });
   for (const name of [
     'favourites',

@@ -57,7 +57,7 @@ export async function storeFeedback(
   });
 }
 
-export async function markFeedback(feedbackId: string, isResolved: boolean): Promise<void> {
+export async function setFeedbackResolved(feedbackId: string, isResolved: boolean): Promise<void> {
   const reference = firestore.doc(`feedback/${feedbackId}`);
   const feedback = parseDocument(await reference.get(), feedbackSchema);
   if (feedback.isResolved !== isResolved) {

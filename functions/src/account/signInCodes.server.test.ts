@@ -1,5 +1,6 @@
 import { adminAuth, adminFirestore } from '../../../dev/admin';
 import { readReceivedMail } from '../../../dev/mail/mailbox';
+import { waitForMail } from '../../../dev/mail/waitForMail';
 import { createGuestClient, createSignedInClient } from '../../../dev/nodeClients';
 import { createAccount } from '../../../dev/seed/accounts';
 import { readAllDocuments, waitForSignInCode } from '../../../dev/testing/accountFixtures';
@@ -158,6 +159,12 @@ describe('redeeming a code', () => {
 });
 
 describe('redeeming a code for an unverified address', () => {
+  it('is preceded by a warning in the mail', async () => {
+    const { email } = await createLoginWithCode({ isEmailVerified: false });
+
+    expect((await waitForMail(email, /giriş kodunuz/)).text).toContain('şifreniz geçersiz olur');
+  });
+
   it('removes the password', async () => {
     const login = await createLoginWithCode({ isEmailVerified: false });
 

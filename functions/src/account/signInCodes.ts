@@ -86,10 +86,11 @@ export async function mailSignInCode(
     expiresAt: getExpiryTime(now),
   });
   const t = getTranslator(language);
+  const text = t('account.signInCode.mailText', { code, minutes: SIGN_IN_CODE_LIFETIME_MINUTES });
   await mailer.send({
     to: email,
     subject: t('account.signInCode.mailSubject'),
-    text: t('account.signInCode.mailText', { code, minutes: SIGN_IN_CODE_LIFETIME_MINUTES }),
+    text: authUser.emailVerified ? text : `${text}\n\n${t('account.signInCode.mailPasswordNotice')}`,
   });
 }
 

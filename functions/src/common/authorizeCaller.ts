@@ -10,9 +10,9 @@ const ROLE_CLAIMS = { member: 'isMember', staff: 'isStaff' } as const;
 type SignedInRole = Exclude<Role, 'guest'>;
 
 /** The caller's verified ID token. It can outlive both a role and the account. */
-export type Credentials = NonNullable<CallableRequest['auth']>;
+export type CallerAuth = NonNullable<CallableRequest['auth']>;
 
-export function requireCredentials(request: CallableRequest): Credentials {
+export function requireCallerAuth(request: CallableRequest): CallerAuth {
   if (!request.auth) {
     throw new AppError('signInRequired', 'an ID token is required, received none');
   }
@@ -21,7 +21,7 @@ export function requireCredentials(request: CallableRequest): Credentials {
 
 /** Returns the caller, or throws unless both the token and the profile in `snapshot` have `role`. */
 export function confirmCaller(
-  { uid, token }: Credentials,
+  { uid, token }: CallerAuth,
   snapshot: DocumentSnapshot,
   role: SignedInRole,
 ): CurrentUser {
@@ -41,6 +41,6 @@ export async function authorizeCaller(
   request: CallableRequest,
   role: SignedInRole,
 ): Promise<CurrentUser> {
-  const credentials = requireCredentials(request);
-  return confirmCaller(credentials, await firestore.doc(`users/${credentials.uid}`).get(), role);
+  const callerAuth = requireCallerAuth(request);
+  return confirmCaller(callerAuth, await firestore.doc(`users/${callerAuth.uid}`).get(), role);
 }

@@ -14,7 +14,7 @@ import {
   type CallableContract,
   type Role,
 } from '../../../src/features/common/callableContract';
-import { authorizeCaller, requireCredentials, type Credentials } from './authorizeCaller';
+import { authorizeCaller, requireCallerAuth, type CallerAuth } from './authorizeCaller';
 
 type Caller<RequiredRole extends Role> = RequiredRole extends 'guest' ? null : CurrentUser;
 
@@ -79,14 +79,14 @@ export function createCallable<
 
 /**
  * For a handler whose transaction reads the caller's profile anyway. It gets only the
- * credentials, and must pass that profile to `confirmCaller`; this saves a round trip.
+ * verified token, and must pass that profile to `confirmCaller`; this saves a round trip.
  */
-export function createCredentialsCallable<Input extends z.ZodType, Output extends z.ZodType>(
+export function createAuthOnlyCallable<Input extends z.ZodType, Output extends z.ZodType>(
   contract: CallableContract<Input, Output, 'user'>,
-  handleCall: (input: z.output<Input>, credentials: Credentials) => Promise<z.output<Output>>,
+  handleCall: (input: z.output<Input>, callerAuth: CallerAuth) => Promise<z.output<Output>>,
 ): CallableFunction<unknown, unknown> {
   return createEndpoint(async (request) => {
-    const credentials = requireCredentials(request);
-    return handleCall(parseInput(contract.input, request.data), credentials);
+    const callerAuth = requireCallerAuth(request);
+    return handleCall(parseInput(contract.input, request.data), callerAuth);
   });
 }

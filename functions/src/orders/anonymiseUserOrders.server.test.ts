@@ -1,5 +1,5 @@
 import { adminFirestore } from '../../../dev/admin';
-import { readOrder, saveOrder } from '../../../dev/testing/orderFixtures';
+import { readOrder, storeOrder } from '../../../dev/testing/orderFixtures';
 import { sampleDetails } from '../../../dev/testing/orderSamples';
 import { resetData } from '../../../dev/testing/resetData';
 import { formatPhone } from '../../../src/features/orders/phone';
@@ -21,7 +21,7 @@ beforeEach(resetData);
 it.each(['delivered', 'cancelled'] as const)(
   'removes the buyer from a %s order, its contract and its withdrawal notice',
   async (status) => {
-    await saveOrder({ buyer, status, withdrawalNote: `Beni arayın: ${phone}` });
+    await storeOrder({ buyer, status, withdrawalNote: `Beni arayın: ${phone}` });
 
     await anonymiseUserOrders(buyer.id);
 
@@ -30,7 +30,7 @@ it.each(['delivered', 'cancelled'] as const)(
 );
 
 it('keeps the sale and its accepted terms', async () => {
-  const orderId = await saveOrder({ buyer, status: 'delivered' });
+  const orderId = await storeOrder({ buyer, status: 'delivered' });
   const { number, totalTry, contract, contractAcceptedAt } = await readOrder(orderId);
 
   await anonymiseUserOrders(buyer.id);
@@ -41,7 +41,7 @@ it('keeps the sale and its accepted terms', async () => {
 });
 
 it('keeps only the delivery fields of an order that is still to be delivered', async () => {
-  await saveOrder({ buyer, status: 'confirmed' });
+  await storeOrder({ buyer, status: 'confirmed' });
 
   await anonymiseUserOrders(buyer.id);
 
@@ -52,7 +52,7 @@ it.each([
   ['shipped', 'delivered'],
   ['confirmed', 'cancelled'],
 ] as const)('erases those fields when a %s order becomes %s', async (status, finalStatus) => {
-  const orderId = await saveOrder({ buyer, status });
+  const orderId = await storeOrder({ buyer, status });
   await anonymiseUserOrders(buyer.id);
 
   await changeOrderStatus({ orderId, status: finalStatus });
@@ -62,7 +62,7 @@ it.each([
 
 it('reaches orders beyond the first page', async () => {
   for (let index = 0; index < 21; index++) {
-    await saveOrder({ buyer, status: 'delivered' });
+    await storeOrder({ buyer, status: 'delivered' });
   }
 
   await anonymiseUserOrders(buyer.id);
@@ -71,7 +71,7 @@ it('reaches orders beyond the first page', async () => {
 });
 
 it('changes nothing when it is rerun', async () => {
-  const orderId = await saveOrder({ buyer, status: 'shipped' });
+  const orderId = await storeOrder({ buyer, status: 'shipped' });
   await anonymiseUserOrders(buyer.id);
   const firstResult = await readOrder(orderId);
 
@@ -81,7 +81,7 @@ it('changes nothing when it is rerun', async () => {
 });
 
 it('leaves other users’ orders alone', async () => {
-  const orderId = await saveOrder({ buyer: { id: 'other', email: 'other@example.com' } });
+  const orderId = await storeOrder({ buyer: { id: 'other', email: 'other@example.com' } });
   const order = await readOrder(orderId);
 
   await anonymiseUserOrders(buyer.id);

@@ -3,8 +3,7 @@ import { anonymiseContract } from '../../../src/features/orders/salesContract';
 import { orderSchema } from '../../../src/features/orders/order';
 import { isFinalStatus } from '../../../src/features/orders/orderStatus';
 import { firestore, parseDocument } from '../common/database';
-
-const PAGE_SIZE = 20;
+import { eraseMatches } from '../common/eraseMatches';
 
 /** What a delivery needs. A tracking code leads to the recipient in the carrier's records. */
 export const ERASED_DELIVERY_FIELDS = {
@@ -34,14 +33,6 @@ async function anonymiseOrder(reference: DocumentReference): Promise<void> {
  * keeps its delivery fields; `changeOrderStatus` erases them when it ends.
  */
 export async function anonymiseUserOrders(userId: string): Promise<void> {
-  const remainingOrders = firestore
-    .collection('orders')
-    .where('userId', '==', userId)
-    .select()
-    .limit(PAGE_SIZE);
-  let page;
-  do {
-    page = await remainingOrders.get();
-    await Promise.all(page.docs.map(({ ref }) => anonymiseOrder(ref)));
-  } while (page.size === PAGE_SIZE);
+  const orders = firestore.collection('orders').where('userId', '==', userId).select();
+  await eraseMatches(orders, ({ ref }) => anonymiseOrder(ref));
 }

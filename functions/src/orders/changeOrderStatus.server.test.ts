@@ -1,5 +1,5 @@
 import { adminFirestore } from '../../../dev/admin';
-import { readOrder, readStock, saveOrder, savePaidBook } from '../../../dev/testing/orderFixtures';
+import { readOrder, readStock, storeOrder, storePaidBook } from '../../../dev/testing/orderFixtures';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import { changeOrderStatusContract } from '../../../src/features/orders/orderContracts';
 import { ORDER_STATUSES, type OrderStatus } from '../../../src/features/orders/orderStatus';
@@ -34,20 +34,28 @@ beforeAll(async () => {
   [buyer, staff] = await Promise.all([createTestUser(), createTestUser({ isStaff: true })]);
 });
 
-it.each(LEGAL_TRANSITIONS)('changes %s to %s and notifies the buyer', async (from, to) => {
-  const orderId = await saveOrder({ buyer, status: from });
+it.each(LEGAL_TRANSITIONS)('changes %s to %s', async (from, to) => {
+  const orderId = await storeOrder({ buyer, status: from });
 
   await changeStatus(orderId, to);
 
   const order = await readOrder(orderId);
   expect(order).toMatchObject({ status: to, statusTimes: { [to]: expect.any(Number) } });
+});
+
+it.each(LEGAL_TRANSITIONS)('notifies the buyer of a change from %s to %s', async (from, to) => {
+  const orderId = await storeOrder({ buyer, status: from });
+
+  await changeStatus(orderId, to);
+
+  const order = await readOrder(orderId);
   expect(await readNotifications(orderId)).toMatchObject([
     { userId: buyer.id, event: { orderNumber: order.number, status: to } },
   ]);
 });
 
 it.each(ILLEGAL_TRANSITIONS)('refuses to change %s to %s', async (from, to) => {
-  const orderId = await saveOrder({ buyer, status: from });
+  const orderId = await storeOrder({ buyer, status: from });
 
   const call = changeStatus(orderId, to);
 
@@ -56,7 +64,7 @@ it.each(ILLEGAL_TRANSITIONS)('refuses to change %s to %s', async (from, to) => {
 });
 
 it('refuses the buyer', async () => {
-  const orderId = await saveOrder({ buyer });
+  const orderId = await storeOrder({ buyer });
 
   const call = callFunction(buyer.client, changeOrderStatusContract, {
     orderId,
@@ -67,7 +75,7 @@ it('refuses the buyer', async () => {
 });
 
 it('stores the tracking code of a shipment', async () => {
-  const orderId = await saveOrder({ buyer, status: 'confirmed' });
+  const orderId = await storeOrder({ buyer, status: 'confirmed' });
 
   await changeStatus(orderId, 'shipped', '  YK  555 ');
 
@@ -75,7 +83,7 @@ it('stores the tracking code of a shipment', async () => {
 });
 
 it('refuses a shipment without a tracking code', async () => {
-  const orderId = await saveOrder({ buyer, status: 'confirmed' });
+  const orderId = await storeOrder({ buyer, status: 'confirmed' });
 
   const call = changeStatus(orderId, 'shipped', ' ');
 
@@ -83,8 +91,8 @@ it('refuses a shipment without a tracking code', async () => {
 });
 
 it('returns the stock once when two cancellations arrive together', async () => {
-  const book = await savePaidBook({ stock: 5 });
-  const orderId = await saveOrder({ buyer, book, details: { quantity: 3 } });
+  const book = await storePaidBook({ stock: 5 });
+  const orderId = await storeOrder({ buyer, book, details: { quantity: 3 } });
 
   await Promise.allSettled([
     changeStatus(orderId, 'cancelled'),
@@ -96,7 +104,7 @@ it('returns the stock once when two cancellations arrive together', async () => 
 
 it('writes no notification for a buyer whose erasure is under way', async () => {
   const deletedBuyer = await createTestUser();
-  const orderId = await saveOrder({ buyer: deletedBuyer });
+  const orderId = await storeOrder({ buyer: deletedBuyer });
   await adminFirestore.doc(`users/${deletedBuyer.id}`).update({ status: 'deleted' });
 
   await changeStatus(orderId, 'confirmed');

@@ -3,14 +3,14 @@ import {
   placeOrderContract,
   sendWithdrawalNoticeContract,
 } from '../../../src/features/orders/orderContracts';
-import { createCallable, createCredentialsCallable } from '../common/createCallable';
+import { createCallable, createAuthOnlyCallable } from '../common/createCallable';
 import { changeOrderStatus } from './changeOrderStatus';
 import { placeOrder } from './placeOrder';
 import { sendWithdrawalNotice } from './sendWithdrawalNotice';
 
 export function createOrdersFunctions(): object {
   return {
-    placeOrder: createCredentialsCallable(placeOrderContract, placeOrder),
+    placeOrder: createAuthOnlyCallable(placeOrderContract, placeOrder),
     changeOrderStatus: createCallable(changeOrderStatusContract, changeOrderStatus),
     sendWithdrawalNotice: createCallable(sendWithdrawalNoticeContract, sendWithdrawalNotice),
   };

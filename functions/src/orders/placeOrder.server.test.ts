@@ -5,9 +5,9 @@ import {
   countOrders,
   readOrder,
   readStock,
-  saveOrder,
-  savePaidBook,
-  saveSeller,
+  storeOrder,
+  storePaidBook,
+  storeSeller,
 } from '../../../dev/testing/orderFixtures';
 import { sampleBook, sampleSeller } from '../../../dev/testing/orderSamples';
 import { resetData } from '../../../dev/testing/resetData';
@@ -33,12 +33,12 @@ async function getOutcomes(calls: Promise<unknown>[]) {
 
 beforeEach(async () => {
   await resetData();
-  [buyer] = await Promise.all([createTestUser(), saveSeller(), savePaidBook()]);
+  [buyer] = await Promise.all([createTestUser(), storeSeller(), storePaidBook()]);
 });
 
 describe('a placed order', () => {
   it('is received, with a total calculated in whole kuruş', async () => {
-    const input = buildPlaceOrderInput(await savePaidBook({ priceTry: 19.9 }), { quantity: 3 });
+    const input = buildPlaceOrderInput(await storePaidBook({ priceTry: 19.9 }), { quantity: 3 });
 
     await placeOrder(input);
 
@@ -53,7 +53,7 @@ describe('a placed order', () => {
   });
 
   it('takes the next order number', async () => {
-    await saveOrder({ buyer });
+    await storeOrder({ buyer });
 
     const { orderNumber } = await placeOrder(buildPlaceOrderInput(sampleBook));
 
@@ -78,7 +78,7 @@ describe('a placed order', () => {
 
   it('mails a notice to the foundation', async () => {
     const seller = { ...sampleSeller, email: `foundation-${buyer.email}` };
-    await saveSeller(seller);
+    await storeSeller(seller);
     const input = buildPlaceOrderInput(sampleBook);
 
     const { orderNumber } = await placeOrder({
@@ -104,7 +104,7 @@ describe('a placed order', () => {
 
 describe('a repeated request', () => {
   it('returns the first order, even when that took the last copies', async () => {
-    const input = buildPlaceOrderInput(await savePaidBook({ stock: 2 }), { quantity: 2 });
+    const input = buildPlaceOrderInput(await storePaidBook({ stock: 2 }), { quantity: 2 });
     const firstResult = await placeOrder(input);
 
     const secondResult = await placeOrder(input);
@@ -122,7 +122,7 @@ describe('a repeated request', () => {
   });
 
   it('is refused for another user’s order id', async () => {
-    const orderId = await saveOrder({ buyer: { id: 'other', email: 'other@example.com' } });
+    const orderId = await storeOrder({ buyer: { id: 'other', email: 'other@example.com' } });
 
     const call = placeOrder({ ...buildPlaceOrderInput(sampleBook), orderId });
 
@@ -132,7 +132,7 @@ describe('a repeated request', () => {
 
 describe('concurrent orders', () => {
   it('gives 5 orders to 20 buyers racing for 5 copies', async () => {
-    const book = await savePaidBook({ stock: 5 });
+    const book = await storePaidBook({ stock: 5 });
     const buyers = await Promise.all(Array.from({ length: 20 }, () => createTestUser()));
 
     const outcomes = await getOutcomes(
@@ -145,8 +145,8 @@ describe('concurrent orders', () => {
   });
 
   it('cannot take one user past 3 unconfirmed orders', async () => {
-    await saveOrder({ buyer });
-    await saveOrder({ buyer });
+    await storeOrder({ buyer });
+    await storeOrder({ buyer });
 
     const outcomes = await getOutcomes([
       placeOrder(buildPlaceOrderInput(sampleBook)),
@@ -169,7 +169,7 @@ describe('the checks', () => {
   );
 
   it('refuse a changed price, and name the new one', async () => {
-    await savePaidBook({ priceTry: 190 });
+    await storePaidBook({ priceTry: 190 });
 
     const call = placeOrder(buildPlaceOrderInput(sampleBook));
 
@@ -180,7 +180,7 @@ describe('the checks', () => {
   });
 
   it('refuse changed seller details', async () => {
-    await saveSeller({ paymentInstructions: 'Kapıda ödeyin.' });
+    await storeSeller({ paymentInstructions: 'Kapıda ödeyin.' });
 
     const call = placeOrder(buildPlaceOrderInput(sampleBook));
 
@@ -204,7 +204,7 @@ describe('the checks', () => {
   });
 
   it('refuse a quantity beyond the stock, and name the stock', async () => {
-    const book = await savePaidBook({ stock: 2 });
+    const book = await storePaidBook({ stock: 2 });
 
     const call = placeOrder(buildPlaceOrderInput(book, { quantity: 3 }));
 
@@ -212,7 +212,7 @@ describe('the checks', () => {
   });
 
   it('refuse a retired book', async () => {
-    const book = await savePaidBook({ active: false });
+    const book = await storePaidBook({ active: false });
 
     const call = placeOrder(buildPlaceOrderInput(book));
 
@@ -237,7 +237,7 @@ describe('the checks', () => {
 
   it('do not count confirmed or cancelled orders towards the limit', async () => {
     for (const status of ['received', 'received', 'confirmed', 'cancelled'] as const) {
-      await saveOrder({ buyer, status });
+      await storeOrder({ buyer, status });
     }
 
     await placeOrder(buildPlaceOrderInput(sampleBook));

@@ -9,7 +9,7 @@ import {
   assertOfferUnchanged,
   assertVerifiedEmail,
 } from '../../../src/features/orders/orderChecks';
-import { confirmCaller, type Credentials } from '../common/authorizeCaller';
+import { confirmCaller, type CallerAuth } from '../common/authorizeCaller';
 import { firestore, parseDocument } from '../common/database';
 import { queueMail } from '../mail/queueMail';
 import { buildOrderDocument, ORDER_COUNTER_PATH } from './orderDocument';
@@ -41,15 +41,15 @@ async function readSnapshots(
 async function createOrder(
   transaction: Transaction,
   input: PlaceOrderInput,
-  credentials: Credentials,
+  callerAuth: CallerAuth,
 ): Promise<string> {
   const { orderId, bookId, details, language } = input;
   const [snapshots, unconfirmedOrders] = await Promise.all([
-    readSnapshots(transaction, input, credentials.uid),
-    queryUnconfirmedOrders(credentials.uid).get(),
+    readSnapshots(transaction, input, callerAuth.uid),
+    queryUnconfirmedOrders(callerAuth.uid).get(),
   ]);
   // Confirmed in the transaction, or an order could be written after the account's erasure.
-  const buyer = confirmCaller(credentials, snapshots.profile, 'user');
+  const buyer = confirmCaller(callerAuth, snapshots.profile, 'user');
   assertVerifiedEmail(buyer);
   if (snapshots.order.exists) {
     if (snapshots.order.get('userId') !== buyer.id) {
@@ -83,10 +83,10 @@ async function createOrder(
 
 export async function placeOrder(
   input: PlaceOrderInput,
-  credentials: Credentials,
+  callerAuth: CallerAuth,
 ): Promise<{ orderNumber: string }> {
   const orderNumber = await firestore.runTransaction((transaction) =>
-    createOrder(transaction, input, credentials),
+    createOrder(transaction, input, callerAuth),
   );
   return { orderNumber };
 }

@@ -1,5 +1,5 @@
 import { waitForMail } from '../../../dev/mail/waitForMail';
-import { readOrder, saveOrder, saveSeller } from '../../../dev/testing/orderFixtures';
+import { readOrder, storeOrder, storeSeller } from '../../../dev/testing/orderFixtures';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import { DAY_MS } from '../../../src/features/common/dates';
 import { sendWithdrawalNoticeContract } from '../../../src/features/orders/orderContracts';
@@ -12,11 +12,11 @@ function sendNotice(orderId: string, note = '') {
 }
 
 beforeEach(async () => {
-  [buyer] = await Promise.all([createTestUser(), saveSeller()]);
+  [buyer] = await Promise.all([createTestUser(), storeSeller()]);
 });
 
 it('records the notice and leaves the status to staff', async () => {
-  const orderId = await saveOrder({ buyer, status: 'confirmed' });
+  const orderId = await storeOrder({ buyer, status: 'confirmed' });
 
   await sendNotice(orderId, 'Vazgeçtim.');
 
@@ -25,7 +25,7 @@ it('records the notice and leaves the status to staff', async () => {
 });
 
 it('acknowledges the notice by e-mail', async () => {
-  const orderId = await saveOrder({ buyer });
+  const orderId = await storeOrder({ buyer });
 
   await sendNotice(orderId);
 
@@ -34,8 +34,8 @@ it('acknowledges the notice by e-mail', async () => {
 
 it('tells the foundation by e-mail', async () => {
   const email = `foundation-${buyer.email}`;
-  await saveSeller({ email });
-  const orderId = await saveOrder({ buyer });
+  await storeSeller({ email });
+  const orderId = await storeOrder({ buyer });
 
   await sendNotice(orderId);
 
@@ -43,7 +43,7 @@ it('tells the foundation by e-mail', async () => {
 });
 
 it('keeps the first notice when it is repeated', async () => {
-  const orderId = await saveOrder({ buyer, withdrawalNote: 'İlk not' });
+  const orderId = await storeOrder({ buyer, withdrawalNote: 'İlk not' });
   const { withdrawal } = await readOrder(orderId);
 
   await sendNotice(orderId, 'İkinci not');
@@ -52,14 +52,14 @@ it('keeps the first notice when it is repeated', async () => {
 });
 
 it('refuses another user’s order', async () => {
-  const orderId = await saveOrder({ buyer: { id: 'other', email: 'other@example.com' } });
+  const orderId = await storeOrder({ buyer: { id: 'other', email: 'other@example.com' } });
 
   await expect(sendNotice(orderId)).rejects.toMatchObject({ code: 'permissionDenied' });
 });
 
 it('refuses a notice after the withdrawal period', async () => {
   const placedAt = Date.now() - 30 * DAY_MS;
-  const orderId = await saveOrder({ buyer, status: 'delivered', placedAt });
+  const orderId = await storeOrder({ buyer, status: 'delivered', placedAt });
 
   await expect(sendNotice(orderId)).rejects.toMatchObject({ code: 'withdrawalPeriodEnded' });
 });

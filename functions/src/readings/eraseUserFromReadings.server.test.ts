@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '../../../dev/admin';
 import { storeReading } from '../../../dev/seed/readingDocuments';
 import {
-  getStoredHeldNumbers,
-  getStoredReading,
-  getStoredSections,
+  readHeldNumbers,
+  readReading,
+  readSections,
 } from '../../../dev/testing/storedReadings';
-import { ERASURE_PAGE_SIZE, eraseUserFromReadings } from './eraseUserFromReadings';
+import { ERASURE_PAGE_SIZE } from '../common/eraseMatches';
+import { eraseUserFromReadings } from './eraseUserFromReadings';
 
 const OTHER_USER = { id: 'other-user', displayName: 'Hasan Can' };
 
@@ -28,7 +29,7 @@ describe('as a participant', () => {
 
       await eraseUserFromReadings(user.id);
 
-      expect(await getStoredSections(readingId)).toMatchObject([{ takenBy: OTHER_USER.id }]);
+      expect(await readSections(readingId)).toMatchObject([{ takenBy: OTHER_USER.id }]);
     },
   );
 
@@ -37,7 +38,7 @@ describe('as a participant', () => {
 
     await eraseUserFromReadings(user.id);
 
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { state: 'finished', takenBy: null, initials: null },
     ]);
   });
@@ -49,8 +50,8 @@ describe('as a participant', () => {
 
     await eraseUserFromReadings(user.id);
 
-    expect(JSON.stringify(await getStoredReading(readingId))).not.toContain(user.id);
-    expect(await getStoredHeldNumbers(readingId, user.id)).toBeUndefined();
+    expect(JSON.stringify(await readReading(readingId))).not.toContain(user.id);
+    expect(await readHeldNumbers(readingId, user.id)).toBeUndefined();
   });
 
   it('resumes a run that stopped after the sections', async () => {
@@ -59,7 +60,7 @@ describe('as a participant', () => {
 
     await eraseUserFromReadings(user.id);
 
-    expect(await getStoredHeldNumbers(readingId, user.id)).toBeUndefined();
+    expect(await readHeldNumbers(readingId, user.id)).toBeUndefined();
   });
 });
 
@@ -69,7 +70,7 @@ describe('as a creator', () => {
 
     await eraseUserFromReadings(user.id);
 
-    expect(await getStoredReading(readingId)).toMatchObject({
+    expect(await readReading(readingId)).toMatchObject({
       title: '',
       intention: '',
       createdBy: null,
@@ -121,9 +122,9 @@ it('changes nothing when it is run again', async () => {
     holdings: [{ holder: user, finished: [1] }],
   });
   await eraseUserFromReadings(user.id);
-  const expectedReading = await getStoredReading(readingId);
+  const expectedReading = await readReading(readingId);
 
   await eraseUserFromReadings(user.id);
 
-  expect(await getStoredReading(readingId)).toEqual(expectedReading);
+  expect(await readReading(readingId)).toEqual(expectedReading);
 });

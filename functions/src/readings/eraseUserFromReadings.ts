@@ -1,28 +1,12 @@
-import { FieldValue, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { firestore } from '../common/database';
+import { eraseMatches } from '../common/eraseMatches';
 import {
   getAssigneesReference,
   getNotificationsQuery,
   getSectionsReference,
 } from './readingDocuments';
 import { refreshReadingSummary } from './refreshReadingSummary';
-
-export const ERASURE_PAGE_SIZE = 20;
-
-/** `erase` must make its document stop matching `query`; that is how a rerun resumes. */
-async function eraseMatches(
-  query: Query,
-  erase: (snapshot: QueryDocumentSnapshot) => Promise<void>,
-): Promise<void> {
-  const { docs } = await query.limit(ERASURE_PAGE_SIZE).get();
-  // One at a time: concurrent transactions with queries abort each other and back off.
-  for (const snapshot of docs) {
-    await erase(snapshot);
-  }
-  if (docs.length === ERASURE_PAGE_SIZE) {
-    await eraseMatches(query, erase);
-  }
-}
 
 async function eraseParticipant(participant: QueryDocumentSnapshot, userId: string): Promise<void> {
   const [, readingId = ''] = participant.ref.path.split('/');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '../../../dev/admin';
 import { getDateInDays, storeReading } from '../../../dev/seed/readingDocuments';
-import { getStoredReading } from '../../../dev/testing/storedReadings';
+import { readReading } from '../../../dev/testing/storedReadings';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import {
   closeReadingContract,
@@ -40,7 +40,7 @@ describe('createReading', () => {
 
     await createReading(member, readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject({
+    expect(await readReading(readingId)).toMatchObject({
       ...FIELDS,
       createdBy: member.id,
       status: 'open',
@@ -63,7 +63,7 @@ describe('createReading', () => {
 
     await createReading(member, readingId, { title: 'Düzeltilmiş ad' });
 
-    expect(await getStoredReading(readingId)).toMatchObject({ title: 'Düzeltilmiş ad' });
+    expect(await readReading(readingId)).toMatchObject({ title: 'Düzeltilmiş ad' });
   });
 
   it("refuses the id of another member's reading", async () => {
@@ -98,7 +98,7 @@ describe('updateReading', () => {
 
     await updateReading(member, readingId, { dueDate });
 
-    expect(await getStoredReading(readingId)).toMatchObject({ ...FIELDS, dueDate });
+    expect(await readReading(readingId)).toMatchObject({ ...FIELDS, dueDate });
   });
 
   it('accepts a past due date that stays unchanged', async () => {
@@ -107,7 +107,7 @@ describe('updateReading', () => {
 
     await updateReading(member, readingId, { dueDate });
 
-    expect(await getStoredReading(readingId)).toMatchObject({ title: FIELDS.title });
+    expect(await readReading(readingId)).toMatchObject({ title: FIELDS.title });
   });
 
   it('refuses to move the due date into the past', async () => {
@@ -131,7 +131,7 @@ describe('updateReading', () => {
 
     await updateReading(staff, readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject({ title: FIELDS.title });
+    expect(await readReading(readingId)).toMatchObject({ title: FIELDS.title });
   });
 
   it('refuses an ended reading', async () => {
@@ -151,7 +151,7 @@ describe('closeReading', () => {
 
     await closeReading(member, readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject({
+    expect(await readReading(readingId)).toMatchObject({
       status: 'closed',
       endedAt: expect.any(Number),
     });
@@ -162,7 +162,7 @@ describe('closeReading', () => {
 
     await closeReading(staff, readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject({ status: 'closed' });
+    expect(await readReading(readingId)).toMatchObject({ status: 'closed' });
   });
 
   it('refuses another member', async () => {

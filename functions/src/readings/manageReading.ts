@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type { UserProfile } from '../../../src/features/account/userProfile';
 import { AppError } from '../../../src/features/common/appError';
-import { getTurkeyDate } from '../../../src/features/readings/dueDate';
+import { getTurkeyDate } from '../../../src/features/common/dates';
 import { groupReadingSchema, summarizeSections } from '../../../src/features/readings/groupReading';
 import {
   isDueDateAllowed,

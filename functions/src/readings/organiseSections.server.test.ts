@@ -4,7 +4,7 @@ import {
   storeReading,
   type ReadingOptions,
 } from '../../../dev/seed/readingDocuments';
-import { getStoredHeldNumbers, getStoredSections } from '../../../dev/testing/storedReadings';
+import { readHeldNumbers, readSections } from '../../../dev/testing/storedReadings';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import {
   assignSectionContract,
@@ -58,7 +58,7 @@ describe('assignSection', () => {
 
     await assignSection(readingId);
 
-    expect(await getStoredHeldNumbers(readingId, organiser.id)).toEqual([1, 2, 3]);
+    expect(await readHeldNumbers(readingId, organiser.id)).toEqual([1, 2, 3]);
   });
 
   it('succeeds when it is repeated', async () => {
@@ -99,7 +99,7 @@ describe('setAssignedSectionState', () => {
 
     await setState(readingId, 'finished');
 
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { state: 'finished', finishedAt: expect.any(Number) },
     ]);
   });
@@ -109,7 +109,7 @@ describe('setAssignedSectionState', () => {
 
     await setState(readingId, 'taken');
 
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { state: 'taken', finishedAt: null },
     ]);
   });
@@ -135,8 +135,8 @@ describe('releaseSectionAsOrganiser', () => {
 
     await releaseSection(readingId);
 
-    expect(await getStoredSections(readingId)).toMatchObject([{ sectionNumber: 6 }]);
-    expect(await getStoredHeldNumbers(readingId, holder.id)).toEqual([6]);
+    expect(await readSections(readingId)).toMatchObject([{ sectionNumber: 6 }]);
+    expect(await readHeldNumbers(readingId, holder.id)).toEqual([6]);
   });
 
   it("refuses a user's section before the due date", async () => {

@@ -2,7 +2,7 @@ import { FieldValue, type DocumentReference, type Transaction } from 'firebase-a
 import { getInitials } from '../../../src/features/account/initials';
 import type { UserProfile } from '../../../src/features/account/userProfile';
 import { AppError } from '../../../src/features/common/appError';
-import { getTurkeyDate } from '../../../src/features/readings/dueDate';
+import { getTurkeyDate } from '../../../src/features/common/dates';
 import { groupReadingSchema, type GroupReading } from '../../../src/features/readings/groupReading';
 import type { SectionKey } from '../../../src/features/readings/readingContracts';
 import { canReleaseOthers } from '../../../src/features/readings/readingPermissions';

@@ -1,6 +1,6 @@
 import { adminFirestore } from '../../../dev/admin';
 import { storeReading } from '../../../dev/seed/readingDocuments';
-import { getStoredReading } from '../../../dev/testing/storedReadings';
+import { readReading } from '../../../dev/testing/storedReadings';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { summarizeSections } from '../../../src/features/readings/groupReading';
 import { SECTION_NUMBERS } from '../../../src/features/readings/section';
@@ -40,7 +40,7 @@ describe('the summary', () => {
     await finishStoredSection(readingId, 2);
 
     await waitUntil(async () => {
-      const { sectionStates } = await getStoredReading(readingId);
+      const { sectionStates } = await readReading(readingId);
       expect(sectionStates.slice(0, 3)).toEqual(['free', 'finished', 'free']);
     });
   });
@@ -58,7 +58,7 @@ describe('the summary', () => {
       }),
     );
 
-    expect(await getStoredReading(readingId)).toMatchObject({
+    expect(await readReading(readingId)).toMatchObject({
       sectionStates: [...Array(5).fill('finished'), ...Array(25).fill('free')],
     });
   });
@@ -73,7 +73,7 @@ describe('the summary', () => {
 
     await refreshReadingSummary(readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject(summarizeSections([], CREATOR_ID));
+    expect(await readReading(readingId)).toMatchObject(summarizeSections([], CREATOR_ID));
   });
 
   it('does not recreate a removed reading', async () => {
@@ -89,7 +89,7 @@ describe('completion', () => {
 
     await refreshReadingSummary(readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject({ status: 'open' });
+    expect(await readReading(readingId)).toMatchObject({ status: 'open' });
   });
 
   it('writes one notification record per participant despite duplicated events', async () => {
@@ -100,19 +100,19 @@ describe('completion', () => {
 
     const recipientIds = (await getNotifications(readingId)).map((record) => record.get('userId'));
     expect(recipientIds.sort()).toEqual([CREATOR_ID, FIRST_USER.id, SECOND_USER.id]);
-    expect(await getStoredReading(readingId)).toMatchObject({ status: 'completed' });
+    expect(await readReading(readingId)).toMatchObject({ status: 'completed' });
   });
 
   it('is not repeated by a late event', async () => {
     const readingId = await storeAlmostCompleteReading();
     await finishStoredSection(readingId, 30);
     await refreshReadingSummary(readingId);
-    const { endedAt } = await getStoredReading(readingId);
+    const { endedAt } = await readReading(readingId);
     await Promise.all((await getNotifications(readingId)).map(({ ref }) => ref.delete()));
 
     await refreshReadingSummary(readingId);
 
-    expect(await getStoredReading(readingId)).toMatchObject({ endedAt });
+    expect(await readReading(readingId)).toMatchObject({ endedAt });
     expect(await getNotifications(readingId)).toEqual([]);
   });
 });

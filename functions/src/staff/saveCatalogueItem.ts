@@ -2,6 +2,7 @@ import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { AppError } from '../../../src/features/common/appError';
 import type { Book } from '../../../src/features/library/book';
+import { MAX_BOOK_FILE_BYTES } from '../../../src/features/reader/bookFile';
 import type {
   saveAudioRecordContract,
   saveFreeBookContract,
@@ -29,10 +30,26 @@ async function saveDocument<Stored = DocumentData>(
   return null;
 }
 
-async function assertCoverExists(mediaBaseUrl: string, coverKey: string | null): Promise<void> {
-  if (coverKey) {
-    await fetchMediaSize(mediaBaseUrl, coverKey);
+/** Files are checked only for publishing, so that an item whose file is gone can be unpublished. */
+async function assertPublishable(mediaBaseUrl: string, isActive: boolean, key: string | null): Promise<void> {
+  if (isActive && key) {
+    await fetchMediaSize(mediaBaseUrl, key);
   }
+}
+
+type FreeBookInput = z.output<typeof saveFreeBookContract.input>;
+
+async function fetchBookFileSize({ id, fileKey, active }: FreeBookInput, mediaBaseUrl: string): Promise<number> {
+  const stored = active ? null : await firestore.doc(`books/${id}`).get();
+  if (stored?.get('fileKey') === fileKey) {
+    return stored.get('sizeBytes');
+  }
+  const sizeBytes = await fetchMediaSize(mediaBaseUrl, fileKey);
+  if (sizeBytes > MAX_BOOK_FILE_BYTES) {
+    const message = `${fileKey} has ${sizeBytes} bytes, and the limit is ${MAX_BOOK_FILE_BYTES}`;
+    throw new AppError('mediaFileTooLarge', message, { max: MAX_BOOK_FILE_BYTES / 1e6 });
+  }
+  return sizeBytes;
 }
 
 function createKindError(id: string, storedKind: Book['kind']): AppError {
@@ -43,17 +60,18 @@ export async function saveAudioRecord(
   { id, ...fields }: z.output<typeof saveAudioRecordContract.input>,
   mediaBaseUrl: string,
 ): Promise<null> {
-  await fetchMediaSize(mediaBaseUrl, fields.fileKey);
+  await assertPublishable(mediaBaseUrl, fields.active, fields.fileKey);
   return saveDocument(`audioRecords/${id}`, () => fields);
 }
 
 export async function saveFreeBook(
-  { id, ...fields }: z.output<typeof saveFreeBookContract.input>,
+  input: FreeBookInput,
   mediaBaseUrl: string,
 ): Promise<null> {
+  const { id, ...fields } = input;
   const [sizeBytes] = await Promise.all([
-    fetchMediaSize(mediaBaseUrl, fields.fileKey),
-    assertCoverExists(mediaBaseUrl, fields.coverKey),
+    fetchBookFileSize(input, mediaBaseUrl),
+    assertPublishable(mediaBaseUrl, fields.active, fields.coverKey),
   ]);
   return saveDocument<Book>(`books/${id}`, (stored) => {
     if (stored?.kind === 'paid') {
@@ -71,7 +89,7 @@ export async function savePaidBook(
   { id, editId, stockChange, ...fields }: z.output<typeof savePaidBookContract.input>,
   mediaBaseUrl: string,
 ): Promise<null> {
-  await assertCoverExists(mediaBaseUrl, fields.coverKey);
+  await assertPublishable(mediaBaseUrl, fields.active, fields.coverKey);
   return saveDocument<StoredBook>(`books/${id}`, (stored) => {
     if (stored?.kind === 'free') {
       throw createKindError(id, stored.kind);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCallable } from '../common/callableContract';
 import {
+  allowBlank,
   createLineSchema,
   emailSchema,
   languageSchema,
@@ -54,11 +55,7 @@ export const createUserProfileContract = defineCallable({
 
 export const profileDetailsSchema = z.object({
   displayName: displayNameSchema,
-  phone: z
-    .string()
-    .trim()
-    .transform((text) => text || null)
-    .pipe(phoneSchema.nullable()),
+  phone: allowBlank(phoneSchema.nullable()),
 });
 
 export type ProfileDetails = z.infer<typeof profileDetailsSchema>;

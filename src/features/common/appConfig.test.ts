@@ -27,3 +27,7 @@ it('drops a trailing slash from an address', () => {
 
   expect(websiteUrl).toBe('https://example.org');
 });
+
+it('refuses a website address with a path', () => {
+  expect(() => parseAppConfig({ ...config, websiteUrl: 'https://example.org/rahle' })).toThrow('websiteUrl');
+});

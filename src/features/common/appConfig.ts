@@ -6,7 +6,8 @@ const httpsUrlSchema = z.url({ protocol: /^https$/ }).transform((url) => url.rep
 const appConfigSchema = z.object({
   firebase: z.object({ apiKey: settingSchema, projectId: settingSchema, appId: settingSchema }),
   mediaBaseUrl: httpsUrlSchema,
-  websiteUrl: httpsUrlSchema,
+  // Both platforms claim links by host, and the app's paths start at its root.
+  websiteUrl: httpsUrlSchema.pipe(z.string().regex(/^https:\/\/[^/?#]+$/)),
 });
 
 export type AppConfig = z.infer<typeof appConfigSchema>;

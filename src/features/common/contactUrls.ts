@@ -1,6 +1,7 @@
-/** Drops typed separators, which a `tel:` URL does not allow. */
+import { normalizePhone } from './phoneNumber';
+
 export function buildPhoneUrl(phone: string): string {
-  return `tel:${phone.replace(/[^\d+]/g, '')}`;
+  return `tel:${normalizePhone(phone)}`;
 }
 
 /** Encodes `email`, so that a `?` or `&` in it cannot add a header. */

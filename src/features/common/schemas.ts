@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { ErrorCode } from './appError';
+import { normalizePhone } from './phoneNumber';
 import { collapseWhitespace } from './text';
 
 const firestoreTimestampSchema = z.custom<{ toMillis: () => number }>(
@@ -13,7 +14,7 @@ export const instantSchema = z.union([
 ]);
 
 /** A calendar date without a zone, as `YYYY-MM-DD`. */
-export const isoDateSchema = z.iso.date('dateRequired' satisfies ErrorCode);
+export const isoDateSchema = z.iso.date(withErrorCode('dateRequired'));
 
 /** Excludes `/` and `.`, with which an id could address another Firestore path. */
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
@@ -39,6 +40,16 @@ export function createParagraphSchema({ min, max, errorCode }: TextLimits): z.Zo
   return z.string().trim().min(min, errorCode).max(max, errorCode);
 }
 
+/** An optional text field: blank text becomes null. */
+export function allowBlank(
+  schema: z.ZodType<string | null, string | null>,
+): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema);
+}
+
 /** A Turkish keyboard capitalises "i" to "İ" and lowers "I" to "ı"; an address has neither. */
 export const emailTextSchema = z
   .string()
@@ -50,7 +61,7 @@ export const emailSchema = emailTextSchema.regex(z.regexes.email, withErrorCode(
 /** 10 to 13 digits, with an optional leading `+`; typed separators are dropped. */
 export const phoneSchema = z
   .string()
-  .overwrite((text) => text.replace(/[\s().\-/]/g, ''))
+  .overwrite(normalizePhone)
   .regex(/^\+?\d{10,13}$/, withErrorCode('invalidPhone'));
 
 export const LANGUAGES = ['tr', 'en'] as const;

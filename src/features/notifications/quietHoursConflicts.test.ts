@@ -19,11 +19,17 @@ it('lists imsak once when quiet hours cover it', () => {
   ]);
 });
 
-it('lists the morning reminders that quiet hours cover, and never sunrise', () => {
-  expect(listConflicts({ quietStart: '06:30', quietEnd: '08:30' })).toEqual([
+it('lists the morning reminders that quiet hours cover', () => {
+  expect(listConflicts({ quietStart: '06:30', quietEnd: '08:30', prayer: false })).toEqual([
     { label: 'Dinî gün hatırlatması', time: '07:00' },
     { label: 'Günün sözü', time: '08:00' },
   ]);
+});
+
+it('never lists sunrise', () => {
+  const settings = { quietStart: '06:30', quietEnd: '08:30', holyDay: false, dailySaying: false };
+
+  expect(listConflicts(settings)).toEqual([]);
 });
 
 it('leaves out a type that is switched off', () => {

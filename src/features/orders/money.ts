@@ -8,6 +8,9 @@ export const MAX_PRICE_TRY = 100_000;
 
 const CURRENCY_MARKS = /₺|TRY|TL/gi;
 
+// A space between other digits, as in "19 90", may be a mistyped separator.
+const REDUNDANT_SPACES = /\s+(?=[.,]|\d{3}\b)|([.,])\s+/g;
+
 // A single separator before three digits: "1.234" is either 1234 or a mistyped 1.23.
 const AMBIGUOUS_PRICE = /^\d{1,3}[.,]\d{3}$/;
 
@@ -27,7 +30,7 @@ export type ParsedPrice = { priceTry: number } | { errorCode: ErrorCode };
 
 /** Reads a typed price such as "19,90", "19.90" or "₺1.250,00". */
 export function parsePrice(text: string): ParsedPrice {
-  const amount = text.replace(CURRENCY_MARKS, '').trim();
+  const amount = text.replace(CURRENCY_MARKS, '').trim().replace(REDUNDANT_SPACES, '$1');
   if (AMBIGUOUS_PRICE.test(amount)) {
     return { errorCode: 'ambiguousPrice' };
   }

@@ -1,4 +1,4 @@
-import { getSellerDate } from './sellerDate';
+import { getTurkeyDate } from '../common/dates';
 
 const SEQUENCE_DIGIT_COUNT = 4;
 
@@ -15,7 +15,7 @@ function joinOrderNumber(year: string, sequence: number): string {
 
 /** Such as "2027-0042". The sequence does not restart each year. */
 export function formatOrderNumber(sequence: number, placedAt: number): string {
-  return joinOrderNumber(getSellerDate(placedAt).slice(0, 4), sequence);
+  return joinOrderNumber(getTurkeyDate(placedAt).slice(0, 4), sequence);
 }
 
 /** Reads a typed or pasted order number. Returns null if `text` cannot be one. */

@@ -1,6 +1,5 @@
-import { addDays } from '../common/dates';
+import { addDays, getTurkeyDate } from '../common/dates';
 import type { Order } from './order';
-import { getSellerDate } from './sellerDate';
 
 const WITHDRAWAL_DAY_COUNT = 14;
 const REFUND_DAY_COUNT = 14;
@@ -11,12 +10,12 @@ type WithdrawalFacts = Pick<Order, 'status' | 'statusTimes'>;
 export function getWithdrawalDeadline({ statusTimes }: WithdrawalFacts): string | null {
   return statusTimes.delivered === undefined
     ? null
-    : addDays(getSellerDate(statusTimes.delivered), WITHDRAWAL_DAY_COUNT);
+    : addDays(getTurkeyDate(statusTimes.delivered), WITHDRAWAL_DAY_COUNT);
 }
 
 /** The last `YYYY-MM-DD` date for refunding an order whose notice was sent at `sentAt`. */
 export function getRefundDeadline(sentAt: number): string {
-  return addDays(getSellerDate(sentAt), REFUND_DAY_COUNT);
+  return addDays(getTurkeyDate(sentAt), REFUND_DAY_COUNT);
 }
 
 export type WithdrawalBlocker = 'orderCancelled' | 'withdrawalPeriodEnded';
@@ -30,5 +29,5 @@ export function findWithdrawalBlocker(
     return 'orderCancelled';
   }
   const deadline = getWithdrawalDeadline(order);
-  return deadline !== null && getSellerDate(now) > deadline ? 'withdrawalPeriodEnded' : null;
+  return deadline !== null && getTurkeyDate(now) > deadline ? 'withdrawalPeriodEnded' : null;
 }

@@ -1,4 +1,5 @@
-import { getRepeatedDueDate, getTurkeyDate } from './dueDate';
+import { getTurkeyDate } from '../common/dates';
+import { getRepeatedDueDate } from './dueDate';
 
 describe('getTurkeyDate', () => {
   it.each([

@@ -1,11 +1,11 @@
-import { buildParticipant, buildReading, buildSection } from '../../../dev/testing/readingBuilders';
+import { buildCurrentUser, buildReading, buildSection } from '../../../dev/testing/readingBuilders';
 import { getSectionActions, isOrganiser } from './readingPermissions';
 import { createFreeSection } from './section';
 
 const TODAY = '2027-01-10';
-const user = buildParticipant();
-const creator = buildParticipant({ id: 'creator', isMember: true });
-const staff = buildParticipant({ id: 'staff', isStaff: true });
+const user = buildCurrentUser();
+const creator = buildCurrentUser({ id: 'creator', isMember: true });
+const staff = buildCurrentUser({ id: 'staff', isStaff: true });
 
 describe('isOrganiser', () => {
   it.each([

@@ -7,6 +7,7 @@ import {
   emailSchema,
   isoDateSchema,
   phoneSchema,
+  withErrorCode,
 } from '../common/schemas';
 import { mediaKeySchema } from '../library/mediaKey';
 import { MAX_PRICE_TRY } from '../orders/money';
@@ -49,7 +50,7 @@ export const bookFieldsSchema = z.object({
 });
 
 export const freeBookFieldsSchema = bookFieldsSchema.extend({
-  fileKey: mediaKeySchema,
+  fileKey: mediaKeySchema.regex(/\.json$/i, withErrorCode('notBookFile')),
   licence: titleSchema,
 });
 
@@ -58,10 +59,10 @@ export const foundationFieldsSchema = z.object({
   registrationNumber: z
     .string()
     .overwrite((text) => text.replace(/[\s.-]/g, ''))
-    .regex(/^(\d{10}|\d{16})$/, 'invalidRegistrationNumber'),
+    .regex(/^(\d{10}|\d{16})$/, withErrorCode('invalidRegistrationNumber')),
   address: longTextSchema,
   // Kept as typed, because buyers read it.
-  phone: titleSchema.refine((text) => phoneSchema.safeParse(text).success, 'invalidPhone'),
+  phone: titleSchema.refine((text) => phoneSchema.safeParse(text).success, withErrorCode('invalidPhone')),
   email: emailSchema,
   returnCarrier: titleSchema,
   paymentInstructions: longTextSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { withErrorCode } from '../common/schemas';
+import { allowBlank, withErrorCode } from '../common/schemas';
 import { priceTextSchema } from '../orders/money';
 import {
   audioRecordFieldsSchema,
@@ -8,16 +8,6 @@ import {
   MAX_STOCK,
   sayingFieldsSchema,
 } from './contentContracts';
-
-/** An optional text field: blank text becomes null. */
-function allowBlank(
-  schema: z.ZodType<string | null, string | null>,
-): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(schema);
-}
 
 const stockTextSchema = z
   .string()

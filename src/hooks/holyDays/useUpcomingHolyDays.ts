@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { HolyDay } from '../../features/holyDays/holyDay';
 import { subscribeToHolyDays } from '../../services/firebase/holyDays';
-import { holyDaysEntry } from '../../services/holyDayStorage';
+import { HOLY_DAYS_ENTRY } from '../../services/holyDayStorage';
 import { useToday } from '../useClock';
 import { useLiveQuery, type LiveQueryState } from '../useLiveQuery';
 import { useServices } from '../useServices';
@@ -14,7 +14,7 @@ export function useUpcomingHolyDays(): LiveQueryState<HolyDay[]> {
     queryKey: ['holyDays', 'upcoming'],
     subscriptionKey: today,
     subscribe: (observer) => subscribeToHolyDays(firebase, today, observer),
-    savedEntry: holyDaysEntry,
+    savedEntry: HOLY_DAYS_ENTRY,
   });
   // A list that was saved on an earlier date can begin with past days.
   const upcomingDays = useMemo(

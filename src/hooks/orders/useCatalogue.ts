@@ -10,7 +10,7 @@ import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 
 const CATALOGUE_QUERY_KEY = ['paidBooks'];
-const SAVED_CATALOGUE = { key: 'paidBooks', version: 1, schema: z.array(paidBookSchema) };
+const CATALOGUE_ENTRY = { key: 'paidBooks', version: 1, schema: z.array(paidBookSchema) };
 
 export interface Listing {
   book: PaidBook;
@@ -27,7 +27,7 @@ export function useCatalogue(): LiveListState<PaidBook> {
         { kind: 'paid', schema: paidBookSchema, maxItemCount },
         observer,
       ),
-    savedEntry: SAVED_CATALOGUE,
+    savedEntry: CATALOGUE_ENTRY,
   });
 }
 

@@ -1,5 +1,4 @@
-import { MINUTE_MS } from '../../features/common/dates';
-import { getTurkeyDate } from '../../features/readings/dueDate';
+import { MINUTE_MS, getTurkeyDate } from '../../features/common/dates';
 import { useClock } from '../useClock';
 
 /** Today's `YYYY-MM-DD` date in Türkiye, against which due dates are counted. */

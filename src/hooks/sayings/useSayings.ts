@@ -6,7 +6,7 @@ import { downloadSayings, syncSayings } from '../../services/firebase/sayings';
 import {
   readDailySaying,
   readSavedSayings,
-  sayingsManifestEntry,
+  SAYINGS_MANIFEST_ENTRY,
 } from '../../services/sayingsCache';
 import type { DeviceStorage } from '../../services/deviceStorage';
 import type { QueryState } from '../queryState';
@@ -19,7 +19,7 @@ function useSavedSayings<Data>(
   read: (storage: DeviceStorage) => Data | undefined,
 ): QueryState<Data> {
   const { firebase, storage } = useServices();
-  const manifest = useStoredValue(sayingsManifestEntry);
+  const manifest = useStoredValue(SAYINGS_MANIFEST_ENTRY);
   const data = useMemo(() => manifest && read(storage), [manifest, read, storage]);
   const isMissing = data === undefined;
 

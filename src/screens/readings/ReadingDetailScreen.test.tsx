@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildParticipant, buildReading, buildSection } from '../../../dev/testing/readingBuilders';
+import { buildCurrentUser, buildReading, buildSection } from '../../../dev/testing/readingBuilders';
 import { createTestServices, renderWithServices } from '../../../dev/testing/renderWithServices';
 import { Touchable } from '../../components/Touchable';
 import { AppError } from '../../features/common/appError';
@@ -52,7 +52,7 @@ function pressTake() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  useSessionStore.setState({ user: buildParticipant() });
+  useSessionStore.setState({ user: buildCurrentUser() });
 });
 
 it('re-renders one cell when a section changes', async () => {

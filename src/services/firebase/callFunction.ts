@@ -15,13 +15,12 @@ function toCallError(error: FunctionsError, contract: CallableContract): AppErro
     const { code, values } = error.details as { code: ErrorCode; values: ErrorValues };
     return new AppError(code, message, values);
   }
-  if (error.code === 'functions/deadline-exceeded') {
+  // The SDK reports a failed connection as "internal", and a function's crash as "INTERNAL".
+  if (error.code === 'functions/deadline-exceeded' || error.message.startsWith('internal')) {
+    // It does not say whether the connection failed before or after the request was sent.
     return new AppError(contract.isReadOnly ? 'unreachable' : 'unconfirmed', message);
   }
-  // The SDK reports a failed connection as "internal", and a function's crash as "INTERNAL".
-  const isUnreachable =
-    error.message.startsWith('internal') || error.code === 'functions/unavailable';
-  return new AppError(isUnreachable ? 'unreachable' : 'unknown', message);
+  return new AppError(error.code === 'functions/unavailable' ? 'unreachable' : 'unknown', message);
 }
 
 /** Calls a Cloud Function. Always settles, and rejects only with an `AppError`. */

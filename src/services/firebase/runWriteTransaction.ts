@@ -16,7 +16,7 @@ function isConflict(error: unknown): boolean {
 
 /**
  * The only way that the app writes to Firestore. `setDoc` and its relatives queue while the
- * server is unreachable and land later; a transaction does not.
+ * server is unreachable and commit later; a transaction does not.
  *
  * `update` must read before it writes: the read proves that the server is reachable. It is rerun
  * after a conflict, so that its reads can name the cause. Rejects with `unconfirmed` if the

@@ -2,7 +2,7 @@ import { collection, orderBy, query, Timestamp, where } from 'firebase/firestore
 import { mergeSayings } from '../../features/sayings/dailySaying';
 import { sayingSchema, type Saying } from '../../features/sayings/saying';
 import type { DeviceStorage } from '../deviceStorage';
-import { readSavedSayings, saveSayings, sayingsManifestEntry } from '../sayingsCache';
+import { readSavedSayings, saveSayings, SAYINGS_MANIFEST_ENTRY } from '../sayingsCache';
 import type { FirebaseClient } from './client';
 import { fetchAllPages } from './reads';
 
@@ -26,7 +26,7 @@ export async function downloadSayings(
 
 /** Reads only what changed since the last sync. Sayings are retired, never deleted, for this. */
 export async function syncSayings(client: FirebaseClient, storage: DeviceStorage): Promise<void> {
-  const manifest = storage.read(sayingsManifestEntry);
+  const manifest = storage.read(SAYINGS_MANIFEST_ENTRY);
   if (!manifest) {
     return downloadSayings(client, storage);
   }

@@ -1,6 +1,6 @@
 import { setLogLevel } from 'firebase/firestore';
 import { storeReading } from '../../../dev/seed/readingDocuments';
-import { getStoredHeldNumbers, getStoredSections } from '../../../dev/testing/storedReadings';
+import { readHeldNumbers, readSections } from '../../../dev/testing/storedReadings';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import { getInitials } from '../../features/account/initials';
 import { SECTION_NUMBERS } from '../../features/readings/section';
@@ -35,7 +35,7 @@ describe('takeSection', () => {
 
     await takeSection(user.client, buildRequest(readingId, 5));
 
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { sectionNumber: 5, state: 'taken', takenBy: user.id, initials: 'İI' },
     ]);
   });
@@ -45,7 +45,7 @@ describe('takeSection', () => {
 
     await takeSection(user.client, buildRequest(readingId, 5));
 
-    expect(await getStoredHeldNumbers(readingId, user.id)).toEqual([5]);
+    expect(await readHeldNumbers(readingId, user.id)).toEqual([5]);
   });
 
   it('refuses a fourth unfinished section', async () => {
@@ -61,7 +61,7 @@ describe('takeSection', () => {
 
     await takeSection(user.client, buildRequest(readingId, 4));
 
-    expect(await getStoredHeldNumbers(readingId, user.id)).toEqual([4]);
+    expect(await readHeldNumbers(readingId, user.id)).toEqual([4]);
   });
 
   it('names a closed reading as the cause of a refusal', async () => {
@@ -81,7 +81,7 @@ describe('takeSection', () => {
     );
 
     expect(outcomes).toEqual({ success: 1, sectionAlreadyTaken: 29 });
-    expect(await getStoredSections(readingId)).toHaveLength(1);
+    expect(await readSections(readingId)).toHaveLength(1);
   });
 
   it("gives 3 sections for one user's 10 simultaneous takes", async () => {
@@ -94,7 +94,7 @@ describe('takeSection', () => {
     );
 
     expect(outcomes).toEqual({ success: 3, sectionLimitReached: 7 });
-    expect(await getStoredSections(readingId)).toHaveLength(3);
+    expect(await readSections(readingId)).toHaveLength(3);
   });
 });
 
@@ -104,11 +104,11 @@ describe('finishSection', () => {
 
     await finishSection(user.client, buildRequest(readingId, 5));
 
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { state: 'finished' },
       { state: 'taken' },
     ]);
-    expect(await getStoredHeldNumbers(readingId, user.id)).toEqual([6]);
+    expect(await readHeldNumbers(readingId, user.id)).toEqual([6]);
   });
 
   it('succeeds when it is repeated', async () => {
@@ -132,7 +132,7 @@ describe('undoFinishSection', () => {
 
     await undoFinishSection(user.client, buildRequest(readingId, 5));
 
-    expect(await getStoredSections(readingId)).toMatchObject([
+    expect(await readSections(readingId)).toMatchObject([
       { state: 'taken', finishedAt: null },
     ]);
   });
@@ -153,7 +153,7 @@ describe('releaseSection', () => {
 
     await releaseSection(user.client, buildRequest(readingId, 5));
 
-    expect(await getStoredSections(readingId)).toEqual([]);
+    expect(await readSections(readingId)).toEqual([]);
   });
 
   it('leaves the next holder in place when it is repeated', async () => {
@@ -162,7 +162,7 @@ describe('releaseSection', () => {
 
     await releaseSection(user.client, buildRequest(readingId, 5));
 
-    expect(await getStoredSections(readingId)).toMatchObject([{ takenBy: nextHolder.id }]);
+    expect(await readSections(readingId)).toMatchObject([{ takenBy: nextHolder.id }]);
   });
 
   it('refuses a section that was finished on another device', async () => {

@@ -68,7 +68,7 @@ function subscribeToUser(
     profile: UserProfile,
     tokenRequest: Promise<IdTokenResult>,
   ): Promise<void> {
-    // If the token cannot be refreshed, the last reported user stands until the next change.
+    // If the token cannot be refreshed, the last reported user remains current until the next change.
     const token = await tokenRequest.catch(() => null);
     if (token && profile === latestProfile) {
       onChange(createCurrentUser(profile, token));
@@ -98,7 +98,7 @@ function subscribeToUser(
   const reference = getProfileReference(client, authUser.uid);
   const unsubscribeFromProfile = subscribeToDocument(reference, userProfileSchema, {
     onData: handleProfile,
-    // While the server is unreachable, the session saved on the device stands.
+    // While the server is unreachable, the session saved on the device remains current.
     onError: () => undefined,
   });
   const unsubscribeFromToken = onIdTokenChanged(client.auth, handleTokenChange);

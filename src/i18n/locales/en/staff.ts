@@ -109,5 +109,7 @@ export const staffErrors: typeof tr.staffErrors = {
   dateOutsideCalendar: 'This date is outside the app’s Hijri calendar.',
   mediaKeyNotFound: '“{{key}}” is not on the media host. Upload the file and check its name.',
   mediaFileEmpty: 'The media host reports no size for “{{key}}”. Upload the file again.',
+  mediaFileTooLarge: 'A book file can be at most {{max}} MB. Publish the book in volumes.',
+  notBookFile: 'Enter the name of the converted book file, which ends in .json.',
   mediaHostUnreachable: 'The media host could not be reached to check the file. Try again.',
 };

@@ -107,5 +107,7 @@ export const staffErrors = {
   dateOutsideCalendar: 'Bu tarih, uygulamadaki hicrî takvimin dışında kalıyor.',
   mediaKeyNotFound: '“{{key}}” medya sunucusunda bulunamadı. Dosyayı yükleyip adını kontrol edin.',
   mediaFileEmpty: 'Medya sunucusu “{{key}}” için boyut bildirmiyor. Dosyayı yeniden yükleyin.',
+  mediaFileTooLarge: 'Kitap dosyası en çok {{max}} MB olabilir. Kitabı ciltlere bölün.',
+  notBookFile: 'Dönüştürülmüş kitap dosyasının adını yazın; adı .json ile biter.',
   mediaHostUnreachable: 'Medya sunucusuna ulaşılamadığı için dosya denetlenemedi. Yeniden deneyin.',
 };
