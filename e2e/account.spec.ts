@@ -1,5 +1,9 @@
 import { storeReading } from '../dev/seed/readingDocuments';
-import { backdateDeletionRequest, readProfile, storeFeedback } from '../dev/testing/accountFixtures';
+import {
+  backdateDeletionRequest,
+  readProfile,
+  storeFeedback,
+} from '../dev/testing/accountFixtures';
 import { storeSeller } from '../dev/testing/orderFixtures';
 import { sampleSeller } from '../dev/testing/orderSamples';
 import { testLogins } from '../dev/testLogins';

@@ -17,7 +17,7 @@ import {
 } from './support/checkout';
 import { expect, test } from './support/fixtures';
 import { clickButton, getVisibleText } from './support/locators';
-import { listDisplayedNotifications } from './support/notifications';
+import { listDisplayedNotifications, pressNotification } from './support/notifications';
 
 const buyer = testLogins.user;
 
@@ -141,6 +141,35 @@ test.describe('checkout', () => {
 
     await expect(getVisibleText(device, t('orders.confirmation.title'))).toBeVisible();
     expect(await countOrders()).toBe(1);
+  });
+
+  test('stays open while the order is being sent', async ({ openDevice, t }) => {
+    const device = await openOrderReview(openDevice);
+    await device.stallConnections(['functions']);
+    await acceptAndOrder(device);
+
+    await clickButton(device.page, t('common.back'));
+    await device.restoreConnections();
+
+    await expect(getVisibleText(device, t('orders.confirmation.title'))).toBeVisible();
+  });
+
+  test('asks before a tapped notification discards the address', async ({ openDevice, t }) => {
+    const device = await openOrderReview(openDevice);
+    await device.page.evaluate(() => window.notificationSystem.requestPermission());
+    await device.page.evaluate(() =>
+      window.notificationSystem.display({
+        id: 'noon',
+        type: 'prayer',
+        title: '',
+        body: '',
+        path: '/times',
+      }),
+    );
+
+    await pressNotification(device.page, 'noon');
+
+    await expect(device.page.getByText(t('common.discardTitle'))).toBeVisible();
   });
 
   test('places the order on a second try after the server was down', async ({ openDevice, t }) => {

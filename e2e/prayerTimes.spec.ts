@@ -10,7 +10,7 @@ const RAMADAN = { path: '/times', time: '2027-02-10T14:20+03:00' };
 const ISTANBUL_TIMES = [/06:51/, /08:22/, /13:16/, /15:40/, /18:01/, /19:27/];
 const storage = createCityStorage(ISTANBUL.id);
 
-const getCityButton = (page, name) => getButton(page, `${name}, şehri değiştir`);
+const getCityButton = (page, name) => getButton(page, new RegExp(`${name}, şehri değiştir`));
 const getProfile = () => adminFirestore.doc(`users/${testLogins.user.id}`);
 
 async function waitForSavedDate(page, date) {

@@ -19,6 +19,25 @@ test.describe('jumps', () => {
     expect(highlight.y).toBeCloseTo(match.y, 0);
   });
 
+  test('reopens the search at the result that was opened last', async ({ readBook, t }) => {
+    const reader = await readBook();
+    await reader.search('c1w');
+    const result = reader.page.getByRole('dialog').getByRole('button', { name: 'c1w30' }).last();
+    await reader.page.getByText(t('reader.search.firstResults', { count: 50 })).hover();
+    await expect(async () => {
+      await reader.page.mouse.wheel(0, 400);
+      await expect(result).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    const resultText = await result.textContent();
+    await reader.page.getByRole('button').filter({ hasText: resultText }).first().click();
+
+    await reader.pressControl(t('reader.search.title'));
+
+    await expect(
+      reader.page.getByRole('button').filter({ hasText: resultText }).first(),
+    ).toBeInViewport();
+  });
+
   test('returns from the table of contents to the page that was left', async ({ readBook }) => {
     const reader = await readBook();
     await reader.tapEdge('right', 2);

@@ -12,7 +12,9 @@ async function grantStaff(): Promise<void> {
   });
   const { data: email } = emailSchema.safeParse(positionals[0]);
   if (!email || positionals.length > 1) {
-    throw new ScriptError(`Expected one e-mail address, received "${positionals.join(' ')}". ${USAGE}`);
+    throw new ScriptError(
+      `Expected one e-mail address, received "${positionals.join(' ')}". ${USAGE}`,
+    );
   }
   if (values.emulator) {
     Object.assign(process.env, emulatorEnvironment);

@@ -21,3 +21,11 @@ export function createSavedDays(
 export function createCityStorage(cityId: string): Record<string, unknown> {
   return { city: { version: 1, value: { city: getCity(cityId), syncedUserId: null } } };
 }
+
+/** The same, with `months` of that city saved. */
+export function createPrayerDaysStorage(cityId: string, months: string[]): Record<string, unknown> {
+  return {
+    ...createCityStorage(cityId),
+    [`prayerDays/${cityId}`]: { version: 1, value: createSavedDays(cityId, months) },
+  };
+}

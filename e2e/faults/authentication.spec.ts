@@ -14,6 +14,7 @@ import {
   openScenario,
   runSteps,
   submitUnderFault,
+  readFieldValues,
 } from '../support/faults';
 import { TYPED_TEXT } from '../support/faultScenarios';
 import { expect, test } from '../support/fixtures';
@@ -31,6 +32,18 @@ function inSignIn(...taps) {
 function inUnverifiedProfile() {
   const login = buildTestLogin({ isEmailVerified: false });
   return { seed: () => createAccount(login), login, path: '/profile' };
+}
+
+async function enterSignInCode(openDevice) {
+  const { email } = await createTestUser();
+  const device = await openScenario(openDevice, {
+    ...inSignIn(t('account.signIn.withCode')),
+    inputs: { [t('account.fields.email')]: email },
+  });
+  await getControl(device, t('account.signInCode.send')).click();
+  const code = await waitForSignInCode(email);
+  await getField(device.page, t('account.signInCode.code')).fill(code);
+  return { device, email, code };
 }
 
 const AUTH_CASES = {
@@ -122,35 +135,42 @@ for (const fault of FAULTS) {
       await expect(getField(device.page, t('account.signInCode.code'))).toBeVisible();
     });
 
-    for (const server of ['functions', 'auth']) {
-      test(`of ${server}, a sign-in code stays usable`, async ({ openDevice }) => {
-        const { email } = await createTestUser();
-        const device = await openScenario(openDevice, {
-          ...inSignIn(t('account.signIn.withCode')),
-          inputs: { [t('account.fields.email')]: email },
-        });
-        await getControl(device, t('account.signInCode.send')).click();
-        await getField(device.page, t('account.signInCode.code')).fill(
-          await waitForSignInCode(email),
-        );
-        const submitButton = getControl(device, t('common.signIn'));
+    test('of Auth, a sign-in code stays usable', async ({ openDevice }) => {
+      const { device } = await enterSignInCode(openDevice);
+      const submitButton = getControl(device, t('common.signIn'));
 
-        await submitUnderFault(device, submitButton, fault, server);
-        await getVisibleText(
-          device,
-          t(server === 'auth' ? 'errors.unreachable' : 'errors.unconfirmed'),
-        ).waitFor();
-        await device.restoreConnections();
-        await submitButton.click();
+      await submitUnderFault(device, submitButton, fault, 'auth');
+      await getVisibleText(device, t('errors.unreachable')).waitFor();
+      await device.restoreConnections();
+      await submitButton.click();
 
-        await expect(getControl(device, t('account.profile.signOut'))).toBeVisible();
-      });
-    }
+      await expect(getControl(device, t('account.profile.signOut'))).toBeVisible();
+    });
+
+    // A redemption that runs after its timeout uses up the first code.
+    test('of the functions, a new sign-in code works', async ({ openDevice }) => {
+      const { device, email, code } = await enterSignInCode(openDevice);
+      const submitButton = getControl(device, t('common.signIn'));
+      await submitUnderFault(device, submitButton, fault, 'functions');
+      await getVisibleText(device, t('errors.unconfirmed')).waitFor();
+      await device.restoreConnections();
+
+      await getControl(device, t('account.signInCode.resend')).click();
+      await getVisibleText(device, t('account.signInCode.resent')).waitFor();
+      await expect.poll(() => waitForSignInCode(email)).not.toBe(code);
+      await getField(device.page, t('account.signInCode.code')).fill(
+        await waitForSignInCode(email),
+      );
+      await submitButton.click();
+
+      await expect(getControl(device, t('account.profile.signOut'))).toBeVisible();
+    });
 
     test('a user can sign out', async ({ openDevice }) => {
       const signOutLabel = t('account.profile.signOut');
       const device = await openScenario(openDevice, { path: '/profile', taps: [signOutLabel] });
-      await device.page.waitForResponse((response) => response.url().includes('/Listen/'));
+      // Firestore connects only once Auth has started.
+      await expect.poll(() => readFieldValues('notificationPrefs', 'userId')).toEqual([user.id]);
       await device[fault]();
 
       await getControl(device, signOutLabel).click();

@@ -1,6 +1,8 @@
+import { storeReading } from '../../dev/seed/readingDocuments';
 import { readProfile } from '../../dev/testing/accountFixtures';
 import { testLogins } from '../../dev/testLogins';
 import { getTranslator } from '../../src/i18n/locales/translate';
+import { PAGE_SIZE } from '../../src/services/firebase/reads';
 import { getMiniPlayer, getRecordingCard } from '../support/audio';
 import {
   FAULTS,
@@ -126,4 +128,24 @@ test('Home loads after every entry of the app’s storage is damaged', async ({ 
   await device.restart();
 
   await expect(getVisibleText(device, SEEDED_TEXT)).toBeVisible();
+});
+
+test('a next page that fails offers a retry at the end of the list', async ({ openDevice }) => {
+  const device = await openScenario(openDevice, {
+    seed: () =>
+      Promise.all(
+        Array.from({ length: PAGE_SIZE + 1 }, () => storeReading({ title: SEEDED_TEXT })),
+      ),
+    path: '/readings',
+  });
+  await getVisibleText(device, SEEDED_TEXT).hover();
+  const retryButton = getControl(device, t('common.retry'));
+  await device.refuseConnections(['firestore']);
+
+  await expect(async () => {
+    await device.page.mouse.wheel(0, 4000);
+    await device.page.clock.fastForward('00:10');
+    await expect(retryButton).toBeInViewport({ timeout: 200 });
+    await expect(device.page.getByText(SEEDED_TEXT).last()).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 15_000 });
 });

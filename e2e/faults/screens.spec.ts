@@ -1,6 +1,10 @@
 import { storeSeller } from '../../dev/testing/orderFixtures';
 import { sampleSeller } from '../../dev/testing/orderSamples';
-import { createCityStorage, createSavedDays, ISTANBUL } from '../../dev/testing/prayerTimes';
+import {
+  createCityStorage,
+  createPrayerDaysStorage,
+  ISTANBUL,
+} from '../../dev/testing/prayerTimes';
 import { testLogins } from '../../dev/testLogins';
 import { getTranslator } from '../../src/i18n/locales/translate';
 import { fillOrderForm } from '../support/checkout';
@@ -30,11 +34,6 @@ import { downloadAndRead } from '../support/readerDriver';
 const t = getTranslator('tr');
 const { user, member } = testLogins;
 
-function createDaysStorage(month) {
-  const value = createSavedDays(ISTANBUL.id, [month]);
-  return { [`prayerDays/${ISTANBUL.id}`]: { version: 1, value } };
-}
-
 async function expectContentAfterRetry(device, content = SEEDED_TEXT) {
   const retryButton = getControl(device, t('common.retry'));
   await device.restoreConnections();
@@ -54,14 +53,14 @@ const SCREEN_CASES = {
     content: t('prayerTimes.names.sunrise'),
   },
   'a month of prayer times': {
-    storage: { ...createCityStorage(ISTANBUL.id), ...createDaysStorage('2027-01') },
+    storage: createPrayerDaysStorage(ISTANBUL.id, ['2027-01']),
     time: '2027-01-10T14:20+03:00',
     path: '/times',
     taps: [t('prayerTimes.table.title'), t('prayerTimes.table.nextMonth')],
     content: /^28$/,
   },
   'the imsakiye': {
-    storage: { ...createCityStorage(ISTANBUL.id), ...createDaysStorage('2027-02') },
+    storage: createPrayerDaysStorage(ISTANBUL.id, ['2027-02']),
     time: '2027-02-15T14:20+03:00',
     path: '/times',
     taps: [t('prayerTimes.ramadan.openImsakiye')],

@@ -23,10 +23,12 @@ test('pages and themes', async ({ openDevice, capture, t }) => {
   await capture('appearance');
   await reader.closeSheet();
 
-  while (!(await reader.getVisibleWords()).includes('1')) {
+  const noteMarker = reader.track.locator('a[data-note-id]').first();
+  while (await noteMarker.evaluate((marker) => marker.getBoundingClientRect().x > innerWidth)) {
     await reader.tapEdge('right');
+    await reader.waitForRest();
   }
-  await reader.tapElement(reader.track.locator('a[data-note-id]').first());
+  await reader.tapElement(noteMarker);
   await reader.page.getByRole('dialog').waitFor();
   await capture('note');
   await reader.closeSheet();

@@ -29,7 +29,9 @@ function runBuildBook(source: EpubSource) {
 it('names the book file after the title', () => {
   const { outputDirectory } = runBuildBook({ title: 'IŞIK ve Gölge', chapters: ['<p>bir</p>'] });
 
-  expect(readdirSync(outputDirectory)).toEqual([expect.stringMatching(/^isik-ve-golge-\w{8}\.json$/)]);
+  expect(readdirSync(outputDirectory)).toEqual([
+    expect.stringMatching(/^isik-ve-golge-\w{8}\.json$/),
+  ]);
 });
 
 it('succeeds with the key of the file that it wrote', () => {

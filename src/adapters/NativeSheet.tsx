@@ -12,6 +12,7 @@ function dismissSheet(sheet: TrueSheet | null): void {
 export function NativeSheet({
   isOpen,
   onClose,
+  isDismissible,
   isDimmed,
   backgroundColor,
   grabberColor,
@@ -64,6 +65,7 @@ export function NativeSheet({
     <TrueSheet
       ref={sheet}
       scrollableRef={scrollView}
+      dismissible={isDismissible}
       detents={['auto']}
       // `dimmed={false}` would also stop a tap outside from closing the sheet.
       dimOpacity={isDimmed ? 0.5 : 0}

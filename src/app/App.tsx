@@ -11,6 +11,7 @@ import { ThemeContext } from '../hooks/useTheme';
 import { i18n } from '../i18n/locales/translate';
 import { RootNavigator } from '../navigation/RootNavigator';
 import type { Services } from '../services/services';
+import { applyLanguage } from '../store/hydrateStores';
 import { darkTheme, lightTheme } from '../theme/colors';
 import { createQueryClient } from './createQueryClient';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -28,7 +29,9 @@ export function App({ services, hydration }: AppProps): ReactElement | null {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => {
-    void hydration.finally(() => {
+    void hydration.then(() => {
+      // When the system's language changes, Android remounts the app without restarting it.
+      applyLanguage();
       setIsHydrated(true);
       void services.splashScreen.hide();
     });

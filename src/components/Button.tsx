@@ -16,6 +16,8 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  /** For screen readers, where several buttons share a `label`. */
+  accessibleName?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: IconGlyph;
@@ -28,6 +30,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -40,7 +43,7 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -38,7 +38,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={title} isPending={isPending} onClose={onClose}>
       <Column gap="md" style={styles.body}>
         <Text color="secondaryText">{message}</Text>
         {children}
@@ -50,7 +50,12 @@ export function ConfirmSheet({
         isLoading={isPending}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('common.cancel')}
+        isDisabled={isPending}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

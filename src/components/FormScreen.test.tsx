@@ -15,11 +15,11 @@ function ListScreen({ navigation }) {
   return <Button label="Open" onPress={() => navigation.navigate('NoteForm')} />;
 }
 
-function NoteFormScreen({ navigation }) {
+function NoteFormScreen({ navigation, route }) {
   const form = useForm({ defaultValues: { text: '' } });
   const saveNote = () => save().then(() => navigation.goBack());
   return (
-    <FormScreen title="Note" form={form} submitLabel="Save" onSubmit={saveNote}>
+    <FormScreen title="Note" form={form} submitLabel="Save" onSubmit={saveNote} {...route.params}>
       <FormTextField control={form.control} name="text" label="Text" />
     </FormScreen>
   );
@@ -29,7 +29,7 @@ const pressButton = (name) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Returns the functions that settle the pending save. */
-async function submitNote() {
+async function submitNote(formProps) {
   const pendingSave = {};
   save.mockReturnValue(
     new Promise((resolve, reject) => Object.assign(pendingSave, { resolve, reject })),
@@ -37,7 +37,7 @@ async function submitNote() {
   renderWithServices(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="List" component={ListScreen} />
-      <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+      <Stack.Screen name="NoteForm" component={NoteFormScreen} initialParams={formProps} />
     </Stack.Navigator>,
   );
   await pressButton('Open');
@@ -62,4 +62,12 @@ it('asks before it discards the text when the user goes back during a save that 
 
   expect(screen.getByText(tr.common.discardTitle)).toBeOnTheScreen();
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('Typed text');
+});
+
+it('stays open during a save, also when it would not ask about the text', async () => {
+  await submitNote({ confirmsDiscard: false });
+
+  await pressButton(tr.common.back);
+
+  expect(screen.getByLabelText('Text')).toBeOnTheScreen();
 });

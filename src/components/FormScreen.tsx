@@ -1,13 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { spacing } from '../theme/layout';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 import { Column } from './Stack';
@@ -19,7 +18,6 @@ interface DiscardGuardProps {
 
 /** Asks before the screen closes. During a submission, closing waits for its outcome. */
 function DiscardGuard({ hasUnsavedInput, isSubmitting }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isBlocking = hasUnsavedInput || isSubmitting;
@@ -35,22 +33,9 @@ function DiscardGuard({ hasUnsavedInput, isSubmitting }: DiscardGuardProps): Rea
     }
   }, [blockedAction, isBlocking, navigation]);
 
-  function discardChanges(): void {
-    setBlockedAction(null);
-    if (blockedAction) {
-      navigation.dispatch(blockedAction);
-    }
-  }
-
   return (
-    <ConfirmSheet
-      isOpen={blockedAction !== null && hasUnsavedInput && !isSubmitting}
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      cancelLabel={t('common.keepEditing')}
-      isDestructive
-      onConfirm={discardChanges}
+    <DiscardSheet
+      blockedAction={hasUnsavedInput && !isSubmitting ? blockedAction : null}
       onClose={() => setBlockedAction(null)}
     />
   );
@@ -113,12 +98,10 @@ export function FormScreen<Values extends FieldValues, Output>({
         />
       </Column>
       {secondaryActions}
-      {confirmsDiscard && (
-        <DiscardGuard
-          hasUnsavedInput={isDirty && !isSubmitSuccessful}
-          isSubmitting={isSubmitting}
-        />
-      )}
+      <DiscardGuard
+        hasUnsavedInput={confirmsDiscard && isDirty && !isSubmitSuccessful}
+        isSubmitting={isSubmitting}
+      />
     </Screen>
   );
 }

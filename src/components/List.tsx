@@ -21,6 +21,8 @@ interface ListProps<Item> {
   gap?: keyof typeof spacing;
   /** The list returns to its top when this changes: pass the search text or the filter. */
   scrollResetKey?: unknown;
+  /** The row that is at the top when the list mounts. */
+  initialIndex?: number;
 }
 
 /** A paged list with its loading, empty, failed and offline states. */
@@ -32,12 +34,18 @@ export function List<Item extends { id: string }>({
   header,
   gap = 'md',
   scrollResetKey,
+  initialIndex,
 }: ListProps<Item>): ReactElement {
   const { colors } = useTheme();
-  const canLoadMore = query.hasMore === true && !query.error;
   const list = useRef<FlashListRef<Item>>(null);
+  const appliedResetKey = useRef(scrollResetKey);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+  useEffect(() => {
+    if (scrollResetKey !== appliedResetKey.current) {
+      appliedResetKey.current = scrollResetKey;
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [scrollResetKey]);
 
   if (!query.data?.length) {
     const skeletons = (
@@ -56,10 +64,17 @@ export function List<Item extends { id: string }>({
       </ScrollBody>
     );
   }
+  // A page that fails to load must not look like the end of the list.
+  const nextPageState = query.error ? (
+    <QueryBanner query={query} />
+  ) : (
+    <ActivityIndicator color={colors.brandText} />
+  );
   return (
     <FlashList
       ref={list}
       data={query.data}
+      initialScrollIndex={initialIndex}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (
         <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
@@ -72,8 +87,8 @@ export function List<Item extends { id: string }>({
           </Column>
         ) : null
       }
-      ListFooterComponent={canLoadMore ? <ActivityIndicator color={colors.brandText} /> : null}
-      onEndReached={canLoadMore ? query.loadMore : undefined}
+      ListFooterComponent={query.hasMore ? nextPageState : null}
+      onEndReached={query.hasMore && !query.error ? query.loadMore : undefined}
       // Otherwise an item added at the top appears above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       automaticallyAdjustKeyboardInsets

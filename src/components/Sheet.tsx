@@ -12,6 +12,8 @@ interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title?: string;
+  /** Keeps the sheet open during a request whose failure only the sheet shows. */
+  isPending?: boolean;
   /** False keeps the screen's colours true, for a sheet that changes them. */
   isDimmed?: boolean;
   children: ReactNode;
@@ -22,6 +24,7 @@ export function Sheet({
   isOpen,
   onClose,
   title,
+  isPending = false,
   isDimmed = true,
   children,
 }: SheetProps): ReactElement {
@@ -40,6 +43,7 @@ export function Sheet({
     <NativeSheet
       isOpen={isOpen}
       onClose={onClose}
+      isDismissible={!isPending}
       isDimmed={isDimmed}
       backgroundColor={theme.colors.background}
       grabberColor={theme.colors.progressTrack}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../hooks/useTheme';
 import { hideToast, useToastStore } from '../store/toastStore';
@@ -23,25 +23,25 @@ export function Toast(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const bottom = insets.bottom + TAB_BAR_CLEARANCE;
+  const toastStyle = {
+    marginBottom: insets.bottom + TAB_BAR_CLEARANCE,
+    backgroundColor: colors.text,
+  };
   return (
-    toast && (
-      <View role="status" style={[styles.toast, { bottom, backgroundColor: colors.text }]}>
-        <Text variant="captionStrong" color="background" align="center">
-          {toast.message}
-        </Text>
-      </View>
-    )
+    // It stays mounted, because it misses a keyboard that opened before it did.
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {toast && (
+        <View role="status" style={[styles.toast, toastStyle]}>
+          <Text variant="captionStrong" color="background" align="center">
+            {toast.message}
+          </Text>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    padding: spacing.lg,
-    borderRadius: radii.field,
-    pointerEvents: 'none',
-  },
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  toast: { marginHorizontal: SCREEN_MARGIN, padding: spacing.lg, borderRadius: radii.field },
 });

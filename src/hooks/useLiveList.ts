@@ -19,15 +19,30 @@ export function useLiveList<Item>({
   const queryHash = hashKey(options.queryKey);
   const [itemCountsByQuery, setItemCountsByQuery] = useState<Record<string, number>>({});
   const maxItemCount = itemCountsByQuery[queryHash] ?? PAGE_SIZE;
+  const [loadingQueryHash, setLoadingQueryHash] = useState<string | null>(null);
+  const isLoadingPage = loadingQueryHash === queryHash;
+
   const list = useLiveQuery<Item[]>({
     ...options,
     subscriptionKey: maxItemCount,
-    subscribe: subscribe && ((observer) => subscribe(maxItemCount, observer)),
+    subscribe:
+      subscribe &&
+      (({ onData, onError }) =>
+        subscribe(maxItemCount, {
+          onData: (items) => {
+            setLoadingQueryHash(null);
+            onData(items);
+          },
+          onError,
+        })),
   });
-  return {
-    ...list,
-    hasMore: (list.data?.length ?? 0) >= maxItemCount,
-    loadMore: () =>
-      setItemCountsByQuery((counts) => ({ ...counts, [queryHash]: maxItemCount + PAGE_SIZE })),
-  };
+
+  function loadMore(): void {
+    if (!isLoadingPage) {
+      setLoadingQueryHash(queryHash);
+      setItemCountsByQuery((counts) => ({ ...counts, [queryHash]: maxItemCount + PAGE_SIZE }));
+    }
+  }
+
+  return { ...list, hasMore: isLoadingPage || (list.data?.length ?? 0) >= maxItemCount, loadMore };
 }

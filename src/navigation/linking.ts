@@ -1,9 +1,16 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { withTimeout } from '../features/common/withTimeout';
 import type { RootRoutes } from './routes';
+
+const INITIAL_URL_TIMEOUT_MS = 2_000;
 
 export function createLinking(websiteUrl: string): LinkingOptions<RootRoutes> {
   return {
     prefixes: ['rahle://', websiteUrl],
+    // The default drops a link that takes over 150 ms to read, as it can at a cold start.
+    getInitialURL: () =>
+      withTimeout(Linking.getInitialURL(), INITIAL_URL_TIMEOUT_MS).catch(() => null),
     // An id with an encoded slash would address another Firestore path.
     filter: (url) => !/%2f/i.test(url),
     config: {

@@ -11,7 +11,7 @@ export type TabRoutes = {
   Home: undefined;
   Readings: undefined;
   Times: undefined;
-  Library: undefined;
+  Library: { segment: 'store' | 'freeBooks' | 'audio' } | undefined;
   Profile: undefined;
 };
 
@@ -34,7 +34,7 @@ export type StackRoutes = {
   HolyDays: undefined;
   HolyDayDetail: { holyDayId: string };
 
-  Sayings: { author: string } | { category: string } | undefined;
+  Sayings: { author?: string; category?: string } | undefined;
   SayingDetail: { sayingId: string };
 
   Notifications: undefined;

@@ -5,6 +5,8 @@ export interface NativeSheetProps {
   isOpen: boolean;
   /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
   onClose: () => void;
+  /** False ignores a swipe, a tap outside and Android's back button. */
+  isDismissible: boolean;
   isDimmed: boolean;
   backgroundColor: string;
   grabberColor: string;

@@ -6,12 +6,12 @@ import { useNotificationSettingsStore } from './notificationSettingsStore';
 import { useReaderAppearanceStore } from './readerAppearanceStore';
 import { useSessionStore } from './sessionStore';
 
-function applyLanguage(): void {
+export function applyLanguage(): void {
   void i18n.changeLanguage(getLanguage());
 }
 
 export async function hydrateStores(storage: DeviceStorage): Promise<void> {
-  await storage.load();
+  await storage.load().catch((error) => console.warn('reading device storage failed', error));
   const stores = [
     useLanguageStore,
     useSessionStore,

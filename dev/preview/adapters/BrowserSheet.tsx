@@ -6,17 +6,19 @@ import { radii } from '../../../src/theme/layout';
 export function BrowserSheet({
   isOpen,
   onClose,
+  isDismissible,
   isDimmed,
   backgroundColor,
   grabberColor,
   children,
 }: NativeSheetProps): ReactElement {
+  const dismissSheet = isDismissible ? onClose : undefined;
   return (
-    <Modal visible={isOpen} transparent onRequestClose={onClose}>
+    <Modal visible={isOpen} transparent onRequestClose={dismissSheet}>
       <Pressable
         testID="sheetBackdrop"
         style={[styles.backdrop, isDimmed && styles.dim]}
-        onPress={onClose}
+        onPress={dismissSheet}
       />
       <View style={[styles.sheet, { backgroundColor }]}>
         <ScrollView>{children}</ScrollView>

@@ -90,7 +90,9 @@ export async function mailSignInCode(
   await mailer.send({
     to: email,
     subject: t('account.signInCode.mailSubject'),
-    text: authUser.emailVerified ? text : `${text}\n\n${t('account.signInCode.mailPasswordNotice')}`,
+    text: authUser.emailVerified
+      ? text
+      : `${text}\n\n${t('account.signInCode.mailPasswordNotice')}`,
   });
 }
 

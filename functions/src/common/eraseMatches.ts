@@ -16,4 +16,3 @@ export async function eraseMatches(
     await eraseMatches(query, erase);
   }
 }
-

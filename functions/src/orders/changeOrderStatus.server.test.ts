@@ -1,5 +1,10 @@
 import { adminFirestore } from '../../../dev/admin';
-import { readOrder, readStock, storeOrder, storePaidBook } from '../../../dev/testing/orderFixtures';
+import {
+  readOrder,
+  readStock,
+  storeOrder,
+  storePaidBook,
+} from '../../../dev/testing/orderFixtures';
 import { createTestUser, type TestUser } from '../../../dev/testing/testUsers';
 import { changeOrderStatusContract } from '../../../src/features/orders/orderContracts';
 import { ORDER_STATUSES, type OrderStatus } from '../../../src/features/orders/orderStatus';

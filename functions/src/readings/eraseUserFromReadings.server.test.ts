@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '../../../dev/admin';
 import { storeReading } from '../../../dev/seed/readingDocuments';
-import {
-  readHeldNumbers,
-  readReading,
-  readSections,
-} from '../../../dev/testing/storedReadings';
+import { readHeldNumbers, readReading, readSections } from '../../../dev/testing/storedReadings';
 import { ERASURE_PAGE_SIZE } from '../common/eraseMatches';
 import { eraseUserFromReadings } from './eraseUserFromReadings';
 

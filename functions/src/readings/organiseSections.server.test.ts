@@ -109,9 +109,7 @@ describe('setAssignedSectionState', () => {
 
     await setState(readingId, 'taken');
 
-    expect(await readSections(readingId)).toMatchObject([
-      { state: 'taken', finishedAt: null },
-    ]);
+    expect(await readSections(readingId)).toMatchObject([{ state: 'taken', finishedAt: null }]);
   });
 
   it('refuses a section that a user holds', async () => {

@@ -31,7 +31,11 @@ async function saveDocument<Stored = DocumentData>(
 }
 
 /** Files are checked only for publishing, so that an item whose file is gone can be unpublished. */
-async function assertPublishable(mediaBaseUrl: string, isActive: boolean, key: string | null): Promise<void> {
+async function assertPublishable(
+  mediaBaseUrl: string,
+  isActive: boolean,
+  key: string | null,
+): Promise<void> {
   if (isActive && key) {
     await fetchMediaSize(mediaBaseUrl, key);
   }
@@ -39,7 +43,10 @@ async function assertPublishable(mediaBaseUrl: string, isActive: boolean, key: s
 
 type FreeBookInput = z.output<typeof saveFreeBookContract.input>;
 
-async function fetchBookFileSize({ id, fileKey, active }: FreeBookInput, mediaBaseUrl: string): Promise<number> {
+async function fetchBookFileSize(
+  { id, fileKey, active }: FreeBookInput,
+  mediaBaseUrl: string,
+): Promise<number> {
   const stored = active ? null : await firestore.doc(`books/${id}`).get();
   if (stored?.get('fileKey') === fileKey) {
     return stored.get('sizeBytes');
@@ -64,10 +71,7 @@ export async function saveAudioRecord(
   return saveDocument(`audioRecords/${id}`, () => fields);
 }
 
-export async function saveFreeBook(
-  input: FreeBookInput,
-  mediaBaseUrl: string,
-): Promise<null> {
+export async function saveFreeBook(input: FreeBookInput, mediaBaseUrl: string): Promise<null> {
   const { id, ...fields } = input;
   const [sizeBytes] = await Promise.all([
     fetchBookFileSize(input, mediaBaseUrl),

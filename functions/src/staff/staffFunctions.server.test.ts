@@ -145,7 +145,9 @@ describe('saveFreeBook', () => {
   it('refuses a file that is too large for a phone to download', async () => {
     await writeMediaFile('staff-test-2.json', ' '.repeat(MAX_BOOK_FILE_BYTES + 1));
 
-    await expect(saveBook({ fileKey: 'staff-test-2.json' })).rejects.toMatchObject({ code: 'mediaFileTooLarge' });
+    await expect(saveBook({ fileKey: 'staff-test-2.json' })).rejects.toMatchObject({
+      code: 'mediaFileTooLarge',
+    });
   });
 
   it.each(['fileKey', 'coverKey'])('refuses a %s that the media host lacks', async (field) => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { cancelAccountDeletionContract, getDeletionTime } from '../../features/account/deletion';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useCallable } from '../../hooks/useCallable';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import { showToast } from '../../store/toastStore';
 import { Banner } from '../Banner';
@@ -13,14 +13,14 @@ import { Banner } from '../Banner';
 export function DeletionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const requestedAt = useCurrentUser()?.deletionRequestedAt;
   const cancellation = useCallable(cancelAccountDeletionContract);
 
   function cancelDeletion(): void {
     cancellation.mutate(null, {
       onSuccess: () => showToast(t('account.deletion.cancelled')),
-      onError: (error) => showToast(getErrorMessage(error)),
+      onError: showError,
     });
   }
 

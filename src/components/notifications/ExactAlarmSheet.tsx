@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExactAlarmPromptStore } from '../../hooks/notifications/useNotificationPermissionPrompt';
 import { useSystemSettings } from '../../hooks/notifications/useSystemSettings';
+import { useExactAlarmPromptStore } from '../../store/exactAlarmPromptStore';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 function closeSheet(): void {

@@ -8,7 +8,7 @@ import { isConnectionError } from '../../features/common/appError';
 import { getCountdownLabelKey } from '../../features/prayerTimes/ramadan';
 import { useCity } from '../../hooks/prayerTimes/useCity';
 import { useNextPrayer } from '../../hooks/prayerTimes/useNextPrayer';
-import { usePrayerDaysTopUp } from '../../hooks/prayerTimes/usePrayerDaysTopUp';
+import { usePrayerDaysRefresh } from '../../hooks/prayerTimes/usePrayerDaysRefresh';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -54,7 +54,7 @@ export function NextPrayerCard(): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
   const city = useCity();
   const nextPrayer = useNextPrayer();
-  const { error } = usePrayerDaysTopUp();
+  const { error } = usePrayerDaysRefresh();
   const openTimes = (): void => navigation.navigate('Tabs', { screen: 'Times' });
 
   if (!city) {

@@ -5,7 +5,7 @@ import { formatPhone } from '../orders/phone';
 import { DELETION_DELAY_DAYS } from './deletion';
 
 /** Stored with each acknowledgement and consent. Raise it when either text changes in meaning. */
-export const PRIVACY_NOTICE_VERSION = 1;
+export const PRIVACY_NOTICE_VERSION = 2;
 
 const SECTION_IDS = [
   'controller',

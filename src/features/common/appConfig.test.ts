@@ -29,5 +29,7 @@ it('drops a trailing slash from an address', () => {
 });
 
 it('refuses a website address with a path', () => {
-  expect(() => parseAppConfig({ ...config, websiteUrl: 'https://example.org/rahle' })).toThrow('websiteUrl');
+  expect(() => parseAppConfig({ ...config, websiteUrl: 'https://example.org/rahle' })).toThrow(
+    'websiteUrl',
+  );
 });

@@ -17,5 +17,7 @@ it.each(['', 'https://media.example/a.mp3', '../a.mp3', 'ses/../../a.mp3', 'a.mp
 );
 
 it('joins a key to a base URL that ends in a slash', () => {
-  expect(buildMediaUrl('https://example.org/media/', 'a b.mp3')).toBe('https://example.org/media/a%20b.mp3');
+  expect(buildMediaUrl('https://example.org/media/', 'a b.mp3')).toBe(
+    'https://example.org/media/a%20b.mp3',
+  );
 });

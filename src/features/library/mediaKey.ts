@@ -11,7 +11,10 @@ export const mediaKeySchema = z
   .string()
   .overwrite((text) => text.trim().replace(/^\/+/, ''))
   .max(MAX_KEY_LENGTH, withErrorCode('invalidMediaKey'))
-  .refine((key) => key.split('/').every((segment) => SEGMENT_PATTERN.test(segment)), withErrorCode('invalidMediaKey'));
+  .refine(
+    (key) => key.split('/').every((segment) => SEGMENT_PATTERN.test(segment)),
+    withErrorCode('invalidMediaKey'),
+  );
 
 export function buildMediaUrl(baseUrl: string, fileKey: string): string {
   return `${baseUrl.replace(/\/+$/, '')}/${fileKey.split('/').map(encodeURIComponent).join('/')}`;

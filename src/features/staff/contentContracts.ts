@@ -62,7 +62,10 @@ export const foundationFieldsSchema = z.object({
     .regex(/^(\d{10}|\d{16})$/, withErrorCode('invalidRegistrationNumber')),
   address: longTextSchema,
   // Kept as typed, because buyers read it.
-  phone: titleSchema.refine((text) => phoneSchema.safeParse(text).success, withErrorCode('invalidPhone')),
+  phone: titleSchema.refine(
+    (text) => phoneSchema.safeParse(text).success,
+    withErrorCode('invalidPhone'),
+  ),
   email: emailSchema,
   returnCarrier: titleSchema,
   paymentInstructions: longTextSchema,

@@ -5,7 +5,7 @@ import {
   sendVerificationLink,
 } from '../../services/firebase/authentication';
 import { showToast } from '../../store/toastStore';
-import { useErrorMessage } from '../useErrorMessage';
+import { useErrorToast } from '../useErrorToast';
 import { useLanguage } from '../useLanguage';
 import { useServices } from '../useServices';
 
@@ -20,8 +20,7 @@ export function useEmailVerification(userId: string): EmailVerification {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
-  const showError = (error: Error): void => showToast(getErrorMessage(error));
+  const showError = useErrorToast();
 
   useQuery({
     queryKey: ['emailVerification', userId],

@@ -14,10 +14,7 @@ export function useFinishSignIn(): () => Promise<void> {
   function closeSignInScreens(): void {
     const routes = navigation.getState()?.routes ?? [];
     const signInIndex = routes.findIndex((route) => route.name === 'SignIn');
-    // The user may have gone back while the request was running.
-    if (signInIndex >= 0) {
-      navigation.dispatch(StackActions.pop(routes.length - signInIndex));
-    }
+    navigation.dispatch(StackActions.pop(routes.length - signInIndex));
   }
 
   return async () => {

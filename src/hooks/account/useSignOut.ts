@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
 import { waitForAuthState } from '../../services/firebase/client';
-import { releaseUserNotifications } from '../notifications/releaseUserNotifications';
+import { unregisterUserNotifications } from '../notifications/unregisterUserNotifications';
 import { useServices } from '../useServices';
 
 /** Works offline too. `useSessionSync` then removes the user's data from the device. */
@@ -11,7 +11,7 @@ export function useSignOut(): UseMutationResult<void, Error, string> {
     mutationFn: async (userId: string) => {
       // Auth would queue the sign-out behind its stalled start-up, and complete it a minute later.
       await waitForAuthState(services.firebase);
-      await releaseUserNotifications(services, userId);
+      await unregisterUserNotifications(services, userId);
       await signOut(services.firebase.auth);
     },
   });

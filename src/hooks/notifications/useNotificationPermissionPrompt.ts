@@ -1,9 +1,6 @@
-import { create } from 'zustand';
+import { useExactAlarmPromptStore } from '../../store/exactAlarmPromptStore';
 import { useNotificationSettingsStore } from '../../store/notificationSettingsStore';
 import { useRequestNotificationPermission } from './useNotificationAccess';
-
-/** Android 14 withholds exact alarms by default, and has no dialog that asks for them. */
-export const useExactAlarmPromptStore = create(() => ({ isOpen: false }));
 
 /** Returns a function to call when the user has a reason to want notifications. It asks once. */
 export function useNotificationPermissionPrompt(): () => void {

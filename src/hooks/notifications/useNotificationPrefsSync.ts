@@ -7,6 +7,7 @@ import {
   useNotificationSettingsStore,
 } from '../../store/notificationSettingsStore';
 import { useSessionStore } from '../../store/sessionStore';
+import { useCurrentUser } from '../account/useCurrentUser';
 import { useIsOnline } from '../useIsOnline';
 import { useLanguage } from '../useLanguage';
 import { useServices } from '../useServices';
@@ -34,7 +35,7 @@ function usePushRegistration(userId: string | undefined): void {
  */
 export function useNotificationPrefsSync(timezone: string): void {
   const { firebase } = useServices();
-  const userId = useSessionStore(({ user }) => user?.id);
+  const userId = useCurrentUser()?.id;
   const language = useLanguage();
   const isOnline = useIsOnline();
   const currentPushToken = useNotificationSettingsStore((state) => state.pushToken);

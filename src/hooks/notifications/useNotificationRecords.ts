@@ -6,10 +6,11 @@ import {
 } from '../../features/notifications/notificationRecord';
 import { getUserKey } from '../../services/deviceStorage';
 import {
+  markAllNotificationsRead,
   markNotificationsRead,
   subscribeToNotifications,
 } from '../../services/firebase/notifications';
-import { useSessionStore } from '../../store/sessionStore';
+import { useCurrentUser } from '../account/useCurrentUser';
 import { useLiveList, type LiveListState } from '../useLiveList';
 import { useServices } from '../useServices';
 
@@ -23,7 +24,7 @@ export function useNotificationRecords(
   listName: 'newest' | 'inbox',
 ): LiveListState<NotificationRecord> {
   const { firebase } = useServices();
-  const userId = useSessionStore(({ user }) => user?.id);
+  const userId = useCurrentUser()?.id;
   return useLiveList({
     queryKey: ['notifications', userId, listName],
     subscribe: userId
@@ -45,4 +46,9 @@ export function useMarkNotificationsRead(): UseMutationResult<void, Error, Notif
         records.filter(({ isRead }) => !isRead).map(({ id }) => id),
       ),
   });
+}
+
+export function useMarkAllNotificationsRead(): UseMutationResult<void, Error, string> {
+  const { firebase } = useServices();
+  return useMutation({ mutationFn: (userId) => markAllNotificationsRead(firebase, userId) });
 }

@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { MINUTE_MS } from '../../features/common/dates';
 import { getEventPath } from '../../features/notifications/notificationContent';
 import { useSessionStore } from '../../store/sessionStore';
+import { useCurrentUser } from '../account/useCurrentUser';
 import { useActiveReadings } from '../readings/useActiveReadings';
 import { useClock } from '../useClock';
 import { useServices } from '../useServices';
-import { raiseNewRecords } from './raiseNewRecords';
-import { removeUserNotifications } from './releaseUserNotifications';
+import { displayUnseenRecords } from './displayUnseenRecords';
+import { removeUserNotifications } from './unregisterUserNotifications';
 import { useNotificationPrefsSync } from './useNotificationPrefsSync';
 import { useMarkNotificationsRead, useNotificationRecords } from './useNotificationRecords';
 import { useNotificationSchedule } from './useNotificationSchedule';
@@ -16,12 +17,12 @@ function getTimezone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-/** Keeps notifications scheduled, synced and raised, and opens the screen of a tapped one. */
+/** Keeps notifications scheduled, synced and displayed, and opens the screen of a tapped one. */
 export function useNotificationSync(): void {
   const services = useServices();
   const { localNotifications } = services;
   const linkTo = useLinkTo();
-  const userId = useSessionStore(({ user }) => user?.id);
+  const userId = useCurrentUser()?.id;
   const timezone = useClock(getTimezone, MINUTE_MS);
   const { data: records } = useNotificationRecords('newest');
   const markRead = useMarkNotificationsRead();
@@ -33,8 +34,8 @@ export function useNotificationSync(): void {
 
   useEffect(() => {
     if (userId && records) {
-      raiseNewRecords(services, userId, records).catch((error) =>
-        console.warn('raising notification records failed', error),
+      displayUnseenRecords(services, userId, records).catch((error) =>
+        console.warn('displaying notification records failed', error),
       );
     }
   }, [services, userId, records]);

@@ -1,7 +1,6 @@
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import { orderSchema, type Order } from '../../features/orders/order';
-import { getUserKey } from '../../services/deviceStorage';
+import { addUpdateTime, getUserKey, type StorageEntry } from '../../services/deviceStorage';
 import { subscribeToOrder, subscribeToUserOrders } from '../../services/firebase/orders';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useLiveList, type LiveListState } from '../useLiveList';
@@ -10,30 +9,30 @@ import { useServices } from '../useServices';
 
 const savedOrdersSchema = z.array(orderSchema);
 
-function getUserOrdersQueryKey(userId: string | undefined): QueryKey {
-  return ['userOrders', userId];
+function getOrdersEntry(userId: string): StorageEntry<Order[]> {
+  return { key: getUserKey(userId, 'orders'), version: 1, schema: savedOrdersSchema };
 }
 
 export function useUserOrders(userId: string): LiveListState<Order> {
   const { firebase } = useServices();
   return useLiveList({
-    queryKey: getUserOrdersQueryKey(userId),
+    queryKey: ['userOrders', userId],
     subscribe: (maxOrderCount, observer) =>
       subscribeToUserOrders(firebase, userId, maxOrderCount, observer),
-    savedEntry: { key: getUserKey(userId, 'orders'), version: 1, schema: savedOrdersSchema },
+    savedEntry: getOrdersEntry(userId),
   });
 }
 
 /** Follows an order for its buyer or for staff; null while it does not exist. */
 export function useOrder(orderId: string): LiveQueryState<Order | null> {
-  const { firebase } = useServices();
+  const { firebase, storage } = useServices();
   const user = useCurrentUser();
   const orderQuery = useLiveQuery<Order | null>({
     queryKey: ['order', orderId, user?.id],
     subscribe: user && ((observer) => subscribeToOrder(firebase, orderId, observer)),
   });
-  // The list's copy shows at once, and offline.
-  const userOrders = useQueryClient().getQueryData<Order[]>(getUserOrdersQueryKey(user?.id));
+  // The list's saved copy shows at once, and offline.
+  const userOrders = user && storage.read(addUpdateTime(getOrdersEntry(user.id)))?.data;
   const { data = userOrders?.find(({ id }) => id === orderId) } = orderQuery;
   return { ...orderQuery, data };
 }

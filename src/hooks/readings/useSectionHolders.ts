@@ -13,10 +13,20 @@ export function useSectionHolders(
   isEnabled = true,
 ): UseQueryResult<SectionHolder[]> {
   const { firebase } = useServices();
+  const getTakenAt = ({ sectionNumber }: SectionHolder): number | null | undefined =>
+    sections.find((section) => section.sectionNumber === sectionNumber)?.takenAt;
+
   return useQuery({
     // `takenAt` changes with the holder, so a section never shows its previous holder's name.
     queryKey: ['sectionHolders', reading.id, sections.map((section) => section.takenAt)],
-    queryFn: () => callFunction(firebase, getSectionHoldersContract, { readingId: reading.id }),
+    queryFn: async () => {
+      const holders = await callFunction(firebase, getSectionHoldersContract, {
+        readingId: reading.id,
+      });
+      return holders.map((holder) => ({ ...holder, takenAt: getTakenAt(holder) }));
+    },
+    placeholderData: (previousHolders) =>
+      previousHolders?.filter((holder) => holder.takenAt === getTakenAt(holder)),
     enabled: isEnabled,
     staleTime: Infinity,
   });

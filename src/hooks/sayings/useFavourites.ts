@@ -12,11 +12,10 @@ import {
   subscribeToFavouriteIds,
   type FavouriteChange,
 } from '../../services/firebase/favourites';
-import { showToast } from '../../store/toastStore';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useSignedInAction } from '../account/useSignedInAction';
 import type { QueryState } from '../queryState';
-import { useErrorMessage } from '../useErrorMessage';
+import { useErrorToast } from '../useErrorToast';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
 
@@ -42,7 +41,7 @@ export interface Favourites {
 export function useFavourites(): Favourites {
   const { firebase } = useServices();
   const queryClient = useQueryClient();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const runSignedIn = useSignedInAction();
   const user = useCurrentUser();
 
@@ -63,7 +62,7 @@ export function useFavourites(): Favourites {
       queryClient.setQueryData<string[]>(getFavouritesQueryKey(change.userId), (sayingIds = []) =>
         applyChange(sayingIds, change),
       ),
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: showError,
   });
 
   const pendingChanges = useMutationState({

@@ -1,13 +1,12 @@
 import { formatSaying } from '../../features/sayings/formatSaying';
 import type { Saying } from '../../features/sayings/saying';
-import { showToast } from '../../store/toastStore';
-import { useErrorMessage } from '../useErrorMessage';
+import { useErrorToast } from '../useErrorToast';
 import { useServices } from '../useServices';
 
 export function useShareSaying(): (saying: Saying) => void {
   const { shareDialog } = useServices();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   return (saying) => {
-    shareDialog.shareText(formatSaying(saying)).catch((error) => showToast(getErrorMessage(error)));
+    shareDialog.shareText(formatSaying(saying)).catch(showError);
   };
 }

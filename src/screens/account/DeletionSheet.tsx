@@ -44,7 +44,7 @@ export function DeletionSheet({ isOpen, onClose }: DeletionSheetProps): ReactEle
     onClose();
   }
 
-  function confirmRequest(): void {
+  function handleRequestSuccess(): void {
     closeSheet();
     showToast(t('account.deletion.requested', { date }));
   }
@@ -58,7 +58,7 @@ export function DeletionSheet({ isOpen, onClose }: DeletionSheetProps): ReactEle
       isDestructive
       isPending={request.isPending}
       error={request.error}
-      onConfirm={() => request.mutate({ language }, { onSuccess: confirmRequest })}
+      onConfirm={() => request.mutate({ language }, { onSuccess: handleRequestSuccess })}
       onClose={closeSheet}
     >
       <Card>

@@ -42,7 +42,8 @@ export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>)
     await finishSignIn();
   }
 
-  function confirmNewCode(): void {
+  function handleResendSuccess(): void {
+    redemption.current = null;
     form.reset();
     showToast(t('account.signInCode.resent'));
   }
@@ -61,7 +62,7 @@ export function EnterSignInCodeScreen({ route }: ScreenProps<'EnterSignInCode'>)
             variant="text"
             label={t('account.signInCode.resend')}
             isLoading={request.isPending}
-            onPress={() => request.mutate({ email, language }, { onSuccess: confirmNewCode })}
+            onPress={() => request.mutate({ email, language }, { onSuccess: handleResendSuccess })}
           />
         </>
       }

@@ -1,30 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { ContactCard } from '../../components/ContactCard';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { buildMailUrl, buildPhoneUrl } from '../../features/common/contactUrls';
-import { formatPhone } from '../../features/orders/phone';
 import { useFoundationSettings } from '../../hooks/useFoundationSettings';
-import { useOpenLink } from '../../hooks/useOpenLink';
 
-/** Each row closes the sheet first, which would cover the next screen or a failure's toast. */
-function ContactRows({ onClose }: { onClose: () => void }): ReactElement {
+function FoundationContacts({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openLink = useOpenLink();
-  const { phone, email } = useFoundationSettings().data ?? {};
-
-  function openContactLink(url: string): void {
-    onClose();
-    openLink(url);
-  }
+  const { phone = null, email = null } = useFoundationSettings().data ?? {};
 
   function openFeedbackForm(): void {
     onClose();
@@ -32,29 +20,13 @@ function ContactRows({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   return (
-    <Card hasRows>
-      {!!phone && (
-        <ListRow
-          icon={Phone}
-          title={formatPhone(phone)}
-          trailing={null}
-          onPress={() => openContactLink(buildPhoneUrl(phone))}
-        />
-      )}
-      {!!email && (
-        <ListRow
-          icon={Mail}
-          title={email}
-          trailing={null}
-          onPress={() => openContactLink(buildMailUrl(email))}
-        />
-      )}
+    <ContactCard phone={phone} email={email}>
       <ListRow
         icon={MessageSquare}
         title={t('account.membership.writeMessage')}
         onPress={openFeedbackForm}
       />
-    </Card>
+    </ContactCard>
   );
 }
 
@@ -73,7 +45,7 @@ export function MembershipRow({ email }: { email: string }): ReactElement {
       />
       <Sheet isOpen={isSheetOpen} title={t('account.membership.title')} onClose={closeSheet}>
         <Text color="secondaryText">{t('account.membership.explanation', { email })}</Text>
-        <ContactRows onClose={closeSheet} />
+        <FoundationContacts onClose={closeSheet} />
       </Sheet>
     </>
   );

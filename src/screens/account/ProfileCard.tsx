@@ -7,21 +7,25 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { CurrentUser } from '../../features/account/userProfile';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme/layout';
 import { RoleBadges } from './RoleBadges';
 
 export function ProfileCard({ user }: { user: CurrentUser }): ReactElement {
   const { colors } = useTheme();
+  // Beside the avatar, a long surname would not fit on one line.
+  const isStacked = useIsNarrowScreen();
+  const Layout = isStacked ? Column : Row;
   return (
     <Card background="brand">
-      <Row gap="lg">
+      <Layout gap={isStacked ? 'sm' : 'lg'}>
         <View aria-hidden style={[styles.avatar, { backgroundColor: colors.secondaryTextOnBrand }]}>
           <Text variant="title" color="brand" allowFontScaling={false}>
             {user.initials}
           </Text>
         </View>
-        <Column isFlexible gap="sm">
+        <Column isFlexible={!isStacked} gap="sm">
           <Column>
             <Text variant="title" color="textOnBrand" maxFontSizeMultiplier={1.3}>
               {user.displayName}
@@ -37,7 +41,7 @@ export function ProfileCard({ user }: { user: CurrentUser }): ReactElement {
           </Column>
           <RoleBadges roles={user} />
         </Column>
-      </Row>
+      </Layout>
     </Card>
   );
 }

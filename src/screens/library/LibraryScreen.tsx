@@ -1,21 +1,28 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Package from 'lucide-react-native/icons/package';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { StoreList } from '../../components/orders/StoreList';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import type { TabRoutes } from '../../navigation/routes';
 import { AudioList } from '../audio/AudioList';
 import { FreeBookList } from './FreeBookList';
 
 const SEGMENTS = ['store', 'freeBooks', 'audio'] as const;
 
-export function LibraryScreen(): ReactElement {
+export function LibraryScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabRoutes, 'Library'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('freeBooks');
+  // A link can carry any value.
+  const segment = SEGMENTS.find((value) => value === route.params?.segment) ?? 'freeBooks';
+  const setSegment = (value: typeof segment): void => tabNavigation.setParams({ segment: value });
 
   const header = (
     <>

@@ -15,7 +15,7 @@ import {
 import { DAILY_SAYING_TIME } from '../../features/notifications/reminderTimes';
 import { useNotificationPermissionPrompt } from '../../hooks/notifications/useNotificationPermissionPrompt';
 import { useSendTestNotification } from '../../hooks/notifications/useSendTestNotification';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCityStore } from '../../store/cityStore';
 import {
@@ -29,7 +29,7 @@ export function NotificationSettingsScreen({
   navigation,
 }: ScreenProps<'NotificationSettings'>): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const settings = useNotificationSettingsStore((state) => state.settings);
   const hasCity = useCityStore(({ city }) => city !== null);
   const promptForPermission = useNotificationPermissionPrompt();
@@ -45,7 +45,7 @@ export function NotificationSettingsScreen({
   function sendTestNotification(): void {
     testNotification.mutate(undefined, {
       onSuccess: () => showToast(t('notifications.test.sent')),
-      onError: (error) => showToast(getErrorMessage(error)),
+      onError: showError,
     });
   }
 

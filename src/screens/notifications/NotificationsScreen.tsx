@@ -10,27 +10,26 @@ import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SignInPrompt } from '../../components/SignInPrompt';
+import { SignInGate } from '../../components/SignInGate';
+import type { CurrentUser } from '../../features/account/userProfile';
 import { getEventPath } from '../../features/notifications/notificationContent';
 import type { NotificationRecord } from '../../features/notifications/notificationRecord';
-import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import {
+  useMarkAllNotificationsRead,
   useMarkNotificationsRead,
   useNotificationRecords,
 } from '../../hooks/notifications/useNotificationRecords';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import type { ScreenProps } from '../../navigation/routes';
-import { showToast } from '../../store/toastStore';
 import { NotificationCard, NotificationCardSkeleton } from './NotificationCard';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactElement {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
-  const getErrorMessage = useErrorMessage();
-  const user = useCurrentUser();
+  const showError = useErrorToast();
   const records = useNotificationRecords('inbox');
   const markRead = useMarkNotificationsRead();
-  const unreadRecords = records.data?.filter(({ isRead }) => !isRead) ?? [];
+  const markAllRead = useMarkAllNotificationsRead();
   const openSettings = (): void => navigation.navigate('NotificationSettings');
 
   function openRecord(record: NotificationRecord): void {
@@ -39,53 +38,51 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     linkTo(getEventPath(record.event));
   }
 
-  function markAllRead(): void {
-    markRead.mutate(unreadRecords, { onError: (error) => showToast(getErrorMessage(error)) });
-  }
-
   const header = (
     <ScreenHeader title={t('notifications.title')}>
       <IconButton icon={Settings} label={t('notifications.settingsTitle')} onPress={openSettings} />
     </ScreenHeader>
   );
-  if (!user) {
+
+  function renderInbox(user: CurrentUser): ReactElement {
+    const footer = records.data?.some(({ isRead }) => !isRead) && (
+      <Button
+        variant="secondary"
+        icon={CheckCheck}
+        label={t('notifications.inbox.markAllRead')}
+        isLoading={markAllRead.isPending}
+        onPress={() => markAllRead.mutate(user.id, { onError: showError })}
+      />
+    );
     return (
-      <Screen header={header}>
-        <SignInPrompt
-          icon={Bell}
-          title={t('notifications.inbox.guestTitle')}
-          message={t('notifications.inbox.guestMessage')}
+      <Screen header={header} footer={footer} hasList>
+        <List
+          query={records}
+          renderItem={(record) => (
+            <NotificationCard record={record} onPress={() => openRecord(record)} />
+          )}
+          skeleton={<NotificationCardSkeleton />}
+          emptyState={
+            <EmptyState
+              icon={Bell}
+              title={t('notifications.inbox.emptyTitle')}
+              message={t('notifications.inbox.emptyMessage')}
+              action={{ label: t('notifications.inbox.openSettings'), onPress: openSettings }}
+            />
+          }
         />
       </Screen>
     );
   }
 
-  const footer = unreadRecords.length > 0 && (
-    <Button
-      variant="secondary"
-      icon={CheckCheck}
-      label={t('notifications.inbox.markAllRead')}
-      isLoading={markRead.isPending}
-      onPress={markAllRead}
-    />
-  );
   return (
-    <Screen header={header} footer={footer} hasList>
-      <List
-        query={records}
-        renderItem={(record) => (
-          <NotificationCard record={record} onPress={() => openRecord(record)} />
-        )}
-        skeleton={<NotificationCardSkeleton />}
-        emptyState={
-          <EmptyState
-            icon={Bell}
-            title={t('notifications.inbox.emptyTitle')}
-            message={t('notifications.inbox.emptyMessage')}
-            action={{ label: t('notifications.inbox.openSettings'), onPress: openSettings }}
-          />
-        }
-      />
-    </Screen>
+    <SignInGate
+      header={header}
+      icon={Bell}
+      title={t('notifications.inbox.guestTitle')}
+      message={t('notifications.inbox.guestMessage')}
+    >
+      {renderInbox}
+    </SignInGate>
   );
 }

@@ -15,7 +15,8 @@ function UserOrderList({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const orders = useUserOrders(userId);
-  const openLibrary = (): void => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
+  const openStore = (): void =>
+    navigation.navigate('Tabs', { screen: 'Library', params: { segment: 'store' } }, { pop: true });
   return (
     <List
       query={orders}
@@ -31,7 +32,7 @@ function UserOrderList({ userId }: { userId: string }): ReactElement {
           icon={Package}
           title={t('orders.list.emptyTitle')}
           message={t('orders.list.emptyMessage')}
-          action={{ label: t('orders.list.openLibrary'), onPress: openLibrary }}
+          action={{ label: t('orders.list.openStore'), onPress: openStore }}
         />
       }
     />

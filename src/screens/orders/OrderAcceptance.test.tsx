@@ -41,20 +41,24 @@ it('keeps the acceptance while the offer stays equal', () => {
   expect(getOrderButton()).toBeEnabled();
 });
 
-it('withdraws the acceptance and shows both prices when the price changes', () => {
-  renderAccepted();
+describe.each([
+  ['the price', { priceTry: 190 }, /₺170,00 iken ₺190,00/],
+  [
+    'the seller',
+    { seller: { ...sampleSeller, returnCarrier: 'PTT' } },
+    /Sözleşmedeki bilgiler değişti/,
+  ],
+])('after a change of %s', (_name, changes, expectedNotice) => {
+  beforeEach(() => {
+    renderAccepted();
+    screen.rerender(createElement({ ...offer, ...changes }));
+  });
 
-  screen.rerender(createElement({ ...offer, priceTry: 190 }));
+  it('withdraws the acceptance', () => {
+    expect(getOrderButton()).toBeDisabled();
+  });
 
-  expect(getOrderButton()).toBeDisabled();
-  expect(screen.getByText(/₺170,00 iken ₺190,00/)).toBeOnTheScreen();
-});
-
-it('withdraws the acceptance and says so when the seller’s details change', () => {
-  renderAccepted();
-
-  screen.rerender(createElement({ ...offer, seller: { ...sampleSeller, returnCarrier: 'PTT' } }));
-
-  expect(getOrderButton()).toBeDisabled();
-  expect(screen.getByText(/Sözleşmedeki bilgiler değişti/)).toBeOnTheScreen();
+  it('says what changed', () => {
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  });
 });

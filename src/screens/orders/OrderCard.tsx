@@ -9,7 +9,7 @@ import { useFormatPrice } from '../../hooks/orders/useFormatPrice';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import { StatusBadge } from './StatusBadge';
 
-function getCoveredBook(order: Order): ComponentProps<typeof CoverCard>['book'] {
+function getCoverFields(order: Order): ComponentProps<typeof CoverCard>['book'] {
   return { title: order.bookTitle, author: '', coverKey: order.coverKey };
 }
 
@@ -18,7 +18,7 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const formatPrice = useFormatPrice();
   return (
-    <CoverCard book={getCoveredBook(order)}>
+    <CoverCard book={getCoverFields(order)}>
       <Row isWrapping gap="xs" justify="space-between">
         <Text variant="heading" style={styles.title}>
           {order.bookTitle}
@@ -46,7 +46,7 @@ export function OrderListCard({ order, showsBuyer, onPress }: OrderListCardProps
   const formatPrice = useFormatPrice();
   const heading = showsBuyer ? (order.fullName ?? t('orders.staff.erasedBuyer')) : order.bookTitle;
   return (
-    <CoverCard book={getCoveredBook(order)} onPress={onPress}>
+    <CoverCard book={getCoverFields(order)} onPress={onPress}>
       <Text variant="heading" numberOfLines={2}>
         {heading}
       </Text>

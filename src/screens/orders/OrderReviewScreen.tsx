@@ -15,6 +15,7 @@ import { BuyerGate } from './BuyerGate';
 import { ContractParts } from './ContractParts';
 import { ListingLoader, type LoadedListing } from './ListingLoader';
 import { OrderAcceptance } from './OrderAcceptance';
+import { OrderReviewGuard } from './OrderReviewGuard';
 
 export function OrderReviewScreen({ route, navigation }: ScreenProps<'OrderReview'>): ReactElement {
   const { orderId, bookId, details, openingPriceTry } = route.params;
@@ -56,6 +57,7 @@ export function OrderReviewScreen({ route, navigation }: ScreenProps<'OrderRevie
           isPending={placement.isPending}
           onOrder={() => placement.mutate({ ...input, isContractAccepted: true })}
         />
+        {!isPlaced && <OrderReviewGuard isSending={placement.isPending} />}
       </Screen>
     );
   }

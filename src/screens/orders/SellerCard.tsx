@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { ContactCard } from '../../components/ContactCard';
 import type { FoundationSettings } from '../../features/foundation/foundationSettings';
-import { ContactCard } from './ContactCard';
 
 export function SellerCard({ settings }: { settings: FoundationSettings }): ReactElement {
   const { t } = useTranslation();

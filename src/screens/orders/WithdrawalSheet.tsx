@@ -23,13 +23,13 @@ export function WithdrawalSheet({ orderId, isOpen, onClose }: WithdrawalSheetPro
     defaultValues: { note: '' },
   });
 
-  function confirmReceipt(): void {
+  function handleNoticeSuccess(): void {
     onClose();
     showToast(t('orders.withdrawal.received'));
   }
 
   const sendNotice = form.handleSubmit(({ note }) =>
-    notice.mutate({ orderId, note }, { onSuccess: confirmReceipt }),
+    notice.mutate({ orderId, note }, { onSuccess: handleNoticeSuccess }),
   );
 
   return (

@@ -12,7 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { listRamadanDays, type RamadanDay } from '../../features/prayerTimes/ramadan';
 import { useCityName } from '../../hooks/prayerTimes/useCity';
 import { usePrayerDays } from '../../hooks/prayerTimes/usePrayerDays';
-import { usePrayerDaysTopUp } from '../../hooks/prayerTimes/usePrayerDaysTopUp';
+import { usePrayerDaysRefresh } from '../../hooks/prayerTimes/usePrayerDaysRefresh';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { DayTable, ROW_INSET } from './DayTable';
@@ -97,7 +97,7 @@ export function ImsakiyeScreen(): ReactElement {
   const { t } = useTranslation();
   const cityName = useCityName();
   const savedDays = usePrayerDays();
-  const topUp = usePrayerDaysTopUp();
+  const refresh = usePrayerDaysRefresh();
   const [sharedDay, setSharedDay] = useState<RamadanDay | null>(null);
   const days = listRamadanDays(savedDays);
   // With the day after its last one saved, no day of Ramadan is missing.
@@ -112,7 +112,7 @@ export function ImsakiyeScreen(): ReactElement {
         </Text>
         {` · ${t('prayerTimes.ramadan.hint')}`}
       </Text>
-      {!isComplete && <QueryBanner query={{ ...topUp, data: days }} />}
+      {!isComplete && <QueryBanner query={{ ...refresh, data: days }} />}
       <ImsakiyeHeadings />
     </>
   );

@@ -15,13 +15,16 @@ import { PRAYER_NAMES } from '../../features/prayerTimes/prayerDay';
 import { getCountdownLabelKey, toRamadanDay } from '../../features/prayerTimes/ramadan';
 import { useCurrentDay } from '../../hooks/prayerTimes/useCurrentDay';
 import { useNextPrayer } from '../../hooks/prayerTimes/useNextPrayer';
-import { usePrayerDaysTopUp, type TopUpState } from '../../hooks/prayerTimes/usePrayerDaysTopUp';
+import {
+  usePrayerDaysRefresh,
+  type RefreshState,
+} from '../../hooks/prayerTimes/usePrayerDaysRefresh';
 import { radii } from '../../theme/layout';
 import { DayBar } from './DayBar';
 import { PrayerList } from './PrayerList';
 import { RamadanCard } from './RamadanCard';
 
-function MissingTimes({ error, refetch }: TopUpState): ReactElement {
+function MissingTimes({ error, refetch }: RefreshState): ReactElement {
   const { t } = useTranslation();
   if (!error) {
     return (
@@ -54,10 +57,10 @@ export function TodayTimes(): ReactElement {
   const { t } = useTranslation();
   const currentDay = useCurrentDay();
   const nextPrayer = useNextPrayer();
-  const topUp = usePrayerDaysTopUp();
+  const refresh = usePrayerDaysRefresh();
 
   if (!currentDay) {
-    return <MissingTimes {...topUp} />;
+    return <MissingTimes {...refresh} />;
   }
   const ramadanDay = toRamadanDay(currentDay);
   return (
@@ -74,7 +77,7 @@ export function TodayTimes(): ReactElement {
         </Card>
       ) : (
         // The last saved night has begun, and there is nothing to count down to.
-        <QueryBanner query={{ ...topUp, data: currentDay }} />
+        <QueryBanner query={{ ...refresh, data: currentDay }} />
       )}
       {ramadanDay && <RamadanCard today={ramadanDay} nextPrayer={nextPrayer} />}
       <PrayerList day={currentDay} nextPrayer={nextPrayer} />

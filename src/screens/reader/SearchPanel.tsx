@@ -24,7 +24,7 @@ interface SearchPanelProps {
   onClose: () => void;
 }
 
-/** Keeps its query while it is closed, so that the user can go through the results one by one. */
+/** Reopens at the result that was opened last, so that the user can go through them one by one. */
 export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProps): ReactElement {
   const { t } = useTranslation();
   const { theme } = useReaderAppearance();
@@ -32,11 +32,23 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
   // Keeps typing responsive while the results render.
   const searchedQuery = useDeferredValue(query);
   const results = useBookSearch(book.download, searchedQuery, isOpen);
+  const [selectedResult, setSelectedResult] = useState<SearchResult | null>(null);
+  const selectedIndex = results.data?.findIndex(({ id }) => id === selectedResult?.id) ?? -1;
   const count = results.data?.length ?? 0;
+
+  function selectResult(result: SearchResult): void {
+    setSelectedResult(result);
+    onSelect(result.location, result.length);
+  }
+
+  function changeQuery(text: string): void {
+    setSelectedResult(null);
+    setQuery(text);
+  }
 
   function renderResult(result: SearchResult): ReactElement {
     return (
-      <Card onPress={() => onSelect(result.location, result.length)}>
+      <Card onPress={() => selectResult(result)}>
         <LocationLabel manifest={book.manifest} location={result.location} />
         <BookText text={result.matchedText}>
           {result.textBefore}
@@ -57,7 +69,7 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
         <SearchField
           label={t('reader.search.title')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           autoFocus={query === ''}
         />
       }
@@ -65,6 +77,7 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
       <List
         query={results}
         scrollResetKey={searchedQuery}
+        initialIndex={selectedIndex > 0 ? selectedIndex : undefined}
         renderItem={renderResult}
         header={
           count > 0 && (
@@ -77,7 +90,7 @@ export function SearchPanel({ isOpen, book, onSelect, onClose }: SearchPanelProp
         }
         emptyState={
           isSearchable(searchedQuery) ? (
-            <NoResultsState onClear={() => setQuery('')} />
+            <NoResultsState onClear={() => changeQuery('')} />
           ) : (
             <EmptyState
               icon={Search}

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormFields';
+import { createLastFieldProps } from '../../components/inputProps';
 import { assigneeSchema } from '../../features/readings/readingContracts';
 
 interface AssigneeFormProps {
@@ -27,8 +28,7 @@ export function AssigneeForm({ isPending, onSubmit, onCancel }: AssigneeFormProp
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
+        {...createLastFieldProps(submitForm)}
       />
       <Button
         label={t('readings.section.confirmAssign')}

@@ -36,6 +36,7 @@ export function ConfirmationStep({
           isCompact
           variant="secondary"
           label={t('common.cancel')}
+          isDisabled={isPending}
           onPress={onCancel}
           style={styles.button}
         />

@@ -37,6 +37,7 @@ export function HeldSectionCard({
           isCompact
           icon={Check}
           label={t('readings.section.finish')}
+          accessibleName={`${t('readings.section.finish')} (${t('readings.sectionTitle', { sectionNumber })})`}
           isLoading={isPending}
           isDisabled={isDisabled}
           onPress={onFinish}

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SignInPrompt } from '../../components/SignInPrompt';
+import { SignInGate } from '../../components/SignInGate';
 import type { CurrentUser } from '../../features/account/userProfile';
-import { documentIdSchema } from '../../features/common/schemas';
-import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useReadingDetail } from '../../hooks/readings/useReadingDetail';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReadingHeader } from './ReadingHeader';
@@ -54,24 +52,15 @@ function LiveReading({ readingId, user }: LiveReadingProps): ReactElement {
 
 export function ReadingDetailScreen({ route }: ScreenProps<'ReadingDetail'>): ReactElement {
   const { t } = useTranslation();
-  const user = useCurrentUser();
-  // The id can come from a link.
-  const { data: readingId } = documentIdSchema.safeParse(route.params.readingId);
-
-  if (user && readingId) {
-    return <LiveReading key={readingId} readingId={readingId} user={user} />;
-  }
+  const { readingId } = route.params;
   return (
-    <Screen header={<ScreenHeader title={t('readings.untitled')} />}>
-      {readingId ? (
-        <SignInPrompt
-          icon={Users}
-          title={t('readings.guest.title')}
-          message={t('readings.guest.invitedMessage')}
-        />
-      ) : (
-        <ReadingNotFound />
-      )}
-    </Screen>
+    <SignInGate
+      header={<ScreenHeader title={t('readings.untitled')} />}
+      icon={Users}
+      title={t('readings.guest.title')}
+      message={t('readings.guest.invitedMessage')}
+    >
+      {(user) => <LiveReading key={readingId} readingId={readingId} user={user} />}
+    </SignInGate>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { FormDateField, FormTextField } from '../../components/FormFields';
 import { FormScreen } from '../../components/FormScreen';
+import { createNextFieldProps } from '../../components/inputProps';
 import {
   createReadingContract,
   createReadingFormSchema,
@@ -32,10 +33,6 @@ export function ReadingFormScreen({ route, navigation }: ScreenProps<'ReadingFor
 
   async function saveReading(fields: ReadingFields): Promise<void> {
     await mutation.mutateAsync({ readingId, ...fields });
-    // The user can leave the form while it is being saved.
-    if (!navigation.isFocused()) {
-      return;
-    }
     if (isEditing) {
       navigation.goBack();
     } else {
@@ -55,9 +52,7 @@ export function ReadingFormScreen({ route, navigation }: ScreenProps<'ReadingFor
         name="title"
         label={t('readings.form.title')}
         placeholder={t('readings.form.titlePlaceholder')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('intention')}
+        {...createNextFieldProps(() => form.setFocus('intention'))}
       />
       <FormTextField
         control={form.control}

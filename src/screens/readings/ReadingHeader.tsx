@@ -8,10 +8,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import type { CurrentUser } from '../../features/account/userProfile';
 import { createInvitation } from '../../features/readings/invitation';
 import type { ReadingDetail } from '../../hooks/readings/useReadingDetail';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
-import { showToast } from '../../store/toastStore';
 import { ReadingMenu } from './ReadingMenu';
 
 interface ReadingHeaderProps {
@@ -23,14 +22,12 @@ export function ReadingHeader({ detail, user }: ReadingHeaderProps): ReactElemen
   const { t } = useTranslation();
   const { shareDialog, websiteUrl } = useServices();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { reading } = detail;
 
   function shareInvitation(): void {
-    shareDialog
-      .shareText(createInvitation({ ...detail, websiteUrl, language }))
-      .catch((error: unknown) => showToast(getErrorMessage(error)));
+    shareDialog.shareText(createInvitation({ ...detail, websiteUrl, language })).catch(showError);
   }
 
   return (

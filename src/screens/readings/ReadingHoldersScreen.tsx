@@ -10,13 +10,11 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SignInPrompt } from '../../components/SignInPrompt';
+import { SignInGate } from '../../components/SignInGate';
 import { CardSkeleton } from '../../components/Skeleton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import type { SectionHolder } from '../../features/readings/readingContracts';
 import type { Section } from '../../features/readings/section';
-import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useReadingDetail, type ReadingDetail } from '../../hooks/readings/useReadingDetail';
 import { useSectionHolders } from '../../hooks/readings/useSectionHolders';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,10 +24,10 @@ import { ReadingNotFound } from './ReadingNotFound';
 interface HolderGroupProps {
   state: 'taken' | 'finished';
   sections: Section[];
-  holders: SectionHolder[];
+  getHolderName: (section: Section) => string;
 }
 
-function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactElement | null {
+function HolderGroup({ state, sections, getHolderName }: HolderGroupProps): ReactElement | null {
   const { t } = useTranslation();
   const groupSections = sections.filter((section) => section.state === state);
   if (groupSections.length === 0) {
@@ -39,14 +37,11 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
     <>
       <SectionTitle title={t(`readings.holders.${state}`, { count: groupSections.length })} />
       <Card style={styles.group}>
-        {groupSections.map(({ sectionNumber, isAssigned }) => (
-          <Row key={sectionNumber} accessible isWrapping gap="sm" justify="space-between">
+        {groupSections.map((section) => (
+          <Row key={section.sectionNumber} accessible isWrapping gap="sm" justify="space-between">
             <Column style={styles.holder}>
-              <Text variant="bodyStrong">
-                {holders.find((holder) => holder.sectionNumber === sectionNumber)?.name ??
-                  t('readings.holders.erasedName')}
-              </Text>
-              {isAssigned && (
+              <Text variant="bodyStrong">{getHolderName(section)}</Text>
+              {section.isAssigned && (
                 <Text variant="caption" color="secondaryText">
                   {t('readings.holders.assigned')}
                 </Text>
@@ -54,7 +49,7 @@ function HolderGroup({ state, sections, holders }: HolderGroupProps): ReactEleme
             </Column>
             <Badge
               tone={state === 'taken' ? 'accent' : 'brand'}
-              label={t('readings.sectionTitle', { sectionNumber })}
+              label={t('readings.sectionTitle', { sectionNumber: section.sectionNumber })}
             />
           </Row>
         ))}
@@ -67,6 +62,12 @@ function HolderList({ detail }: { detail: ReadingDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useSectionHolders(detail);
+
+  function getHolderName({ sectionNumber, initials }: Section): string {
+    const name = query.data?.find((holder) => holder.sectionNumber === sectionNumber)?.name;
+    return name ?? (query.isPlaceholderData ? initials : null) ?? t('readings.holders.erasedName');
+  }
+
   if (detail.sections.every((section) => section.state === 'free')) {
     return (
       <EmptyState
@@ -79,10 +80,10 @@ function HolderList({ detail }: { detail: ReadingDetail }): ReactElement {
   }
   return (
     <QueryView query={query} skeleton={<CardSkeleton />}>
-      {(holders) => (
+      {() => (
         <>
-          <HolderGroup state="taken" sections={detail.sections} holders={holders} />
-          <HolderGroup state="finished" sections={detail.sections} holders={holders} />
+          <HolderGroup state="taken" sections={detail.sections} getHolderName={getHolderName} />
+          <HolderGroup state="finished" sections={detail.sections} getHolderName={getHolderName} />
         </>
       )}
     </QueryView>
@@ -107,19 +108,20 @@ function LiveHolderList({
 /** Shows the organiser who holds each section, by full name. */
 export function ReadingHoldersScreen({ route }: ScreenProps<'ReadingHolders'>): ReactElement {
   const { t } = useTranslation();
-  const user = useCurrentUser();
+  const header = <ScreenHeader title={t('readings.menu.holders')} />;
   return (
-    <Screen header={<ScreenHeader title={t('readings.menu.holders')} />}>
-      {user ? (
-        <LiveHolderList readingId={route.params.readingId} userId={user.id} />
-      ) : (
-        <SignInPrompt
-          icon={Users}
-          title={t('readings.guest.title')}
-          message={t('readings.guest.invitedMessage')}
-        />
+    <SignInGate
+      header={header}
+      icon={Users}
+      title={t('readings.guest.title')}
+      message={t('readings.guest.invitedMessage')}
+    >
+      {(user) => (
+        <Screen header={header}>
+          <LiveHolderList readingId={route.params.readingId} userId={user.id} />
+        </Screen>
       )}
-    </Screen>
+    </SignInGate>
   );
 }
 

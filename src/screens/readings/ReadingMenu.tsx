@@ -29,29 +29,6 @@ const CONTRACTS = { close: closeReadingContract, remove: removeReadingContract }
 
 type DestructiveAction = keyof typeof CONTRACTS;
 
-interface ConfirmationProps {
-  action: DestructiveAction;
-  readingId: string;
-  onClose: () => void;
-}
-
-function Confirmation({ action, readingId, onClose }: ConfirmationProps): ReactElement {
-  const { t } = useTranslation();
-  const mutation = useCallable(CONTRACTS[action]);
-  return (
-    <>
-      <ErrorBanner error={mutation.error} />
-      <ConfirmationStep
-        message={t(`readings.menu.${action}Message`)}
-        confirmLabel={t(`readings.menu.${action}`)}
-        isPending={mutation.isPending}
-        onConfirm={() => mutation.mutate({ readingId }, { onSuccess: onClose })}
-        onCancel={onClose}
-      />
-    </>
-  );
-}
-
 interface ReadingMenuProps {
   isOpen: boolean;
   reading: GroupReading;
@@ -64,8 +41,10 @@ export function ReadingMenu({ isOpen, reading, user, onClose }: ReadingMenuProps
   const navigation = useNavigation();
   const [action, setAction] = useState<DestructiveAction | null>(null);
   const { id: readingId, title, intention, dueDate } = reading;
+  const mutation = useCallable(CONTRACTS[action ?? 'close']);
 
   function closeMenu(): void {
+    mutation.reset();
     setAction(null);
     onClose();
   }
@@ -84,10 +63,20 @@ export function ReadingMenu({ isOpen, reading, user, onClose }: ReadingMenuProps
     <Sheet
       isOpen={isOpen}
       title={action ? t(`readings.menu.${action}Title`) : title || t('readings.untitled')}
+      isPending={mutation.isPending}
       onClose={closeMenu}
     >
       {action ? (
-        <Confirmation action={action} readingId={readingId} onClose={closeMenu} />
+        <>
+          <ErrorBanner error={mutation.error} />
+          <ConfirmationStep
+            message={t(`readings.menu.${action}Message`)}
+            confirmLabel={t(`readings.menu.${action}`)}
+            isPending={mutation.isPending}
+            onConfirm={() => mutation.mutate({ readingId }, { onSuccess: closeMenu })}
+            onCancel={closeMenu}
+          />
+        </>
       ) : (
         <Card hasRows>
           {isOrganiser(reading, user) && (

@@ -26,9 +26,7 @@ export function ReadingReportScreen({
   async function sendReport({ text }: { text: string }): Promise<void> {
     await mutation.mutateAsync({ id, kind: 'report', readingId: route.params.readingId, text });
     showToast(t('readings.report.sent'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   return (

@@ -5,8 +5,7 @@ import { hasErrorCode } from '../../features/common/appError';
 import { getHeldSections } from '../../features/readings/section';
 import type { ReadingDetail } from '../../hooks/readings/useReadingDetail';
 import { useSectionMutation } from '../../hooks/readings/useSectionMutation';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { showToast } from '../../store/toastStore';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { HeldSectionCard } from './HeldSectionCard';
 import { SectionGrid } from './SectionGrid';
 import { SectionSheetContent } from './SectionSheetContent';
@@ -26,7 +25,7 @@ export function ReadingSections({
   refetch,
 }: ReadingSectionsProps): ReactElement {
   const { reading, sections } = detail;
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
 
   // The mutation outlives the sheet, so a failure is reported even if the sheet was dismissed.
@@ -40,7 +39,7 @@ export function ReadingSections({
     },
     onError: (error, { section }) => {
       if (section.sectionNumber !== selectedNumber) {
-        showToast(getErrorMessage(error));
+        showError(error);
         mutation.reset();
       }
       if (hasErrorCode(error, 'unconfirmed')) {

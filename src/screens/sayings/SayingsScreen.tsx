@@ -28,7 +28,8 @@ export function SayingsScreen({ route }: ScreenProps<'Sayings'>): ReactElement {
   const runSignedIn = useSignedInAction();
   const sayings = useSayings();
   const favourites = useFavourites();
-  const [filter, setFilter] = useState<SayingFilter>({ ...EMPTY_SAYING_FILTER, ...route.params });
+  const { author = null, category = null } = route.params ?? {};
+  const [filter, setFilter] = useState<SayingFilter>({ ...EMPTY_SAYING_FILTER, author, category });
 
   const matches = useMemo(
     () => sayings.data && filterSayings(sayings.data, filter, favourites.sayingIds),

@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormFields';
-import { formatPrice } from '../../features/orders/money';
 import { savePaidBookContract } from '../../features/staff/contentContracts';
 import { paidBookFormSchema } from '../../features/staff/contentForms';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatPrice } from '../../hooks/orders/useFormatPrice';
 import { useSaveContent } from '../../hooks/staff/useSaveContent';
 import { useDocumentId } from '../../hooks/useDocumentId';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,7 +15,7 @@ import { BookFields, getBookValues } from './BookFields';
 
 export function PaidBookFormScreen({ route }: ScreenProps<'PaidBookForm'>): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatPrice = useFormatPrice();
   const book = route.params?.book;
   const editId = useDocumentId();
   const saveBook = useSaveContent(savePaidBookContract, 'books');
@@ -24,7 +23,7 @@ export function PaidBookFormScreen({ route }: ScreenProps<'PaidBookForm'>): Reac
     resolver: zodResolver(paidBookFormSchema),
     defaultValues: {
       ...getBookValues(book),
-      priceTry: book ? formatPrice(book.priceTry, language) : '',
+      priceTry: book ? formatPrice(book.priceTry) : '',
       stock: book ? String(book.stock) : '',
     },
   });

@@ -8,8 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { StockBadge } from '../../components/orders/StockBadge';
 import { Sheet } from '../../components/Sheet';
 import type { Book } from '../../features/library/book';
-import { formatPrice } from '../../features/orders/money';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useFormatPrice } from '../../hooks/orders/useFormatPrice';
 import type { ScreenProps } from '../../navigation/routes';
 import { CONTENT_COLLECTIONS } from '../../services/firebase/staffContent';
 import type { ContentDescription } from './ContentCard';
@@ -19,7 +18,7 @@ const COVER_WIDTH = 52;
 
 export function StaffBooksScreen({ navigation }: ScreenProps<'StaffBooks'>): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const formatPrice = useFormatPrice();
   const [isKindSheetOpen, setIsKindSheetOpen] = useState(false);
 
   function describeBook(book: Book): ContentDescription {
@@ -30,7 +29,7 @@ export function StaffBooksScreen({ navigation }: ScreenProps<'StaffBooks'>): Rea
     }
     return {
       title: book.title,
-      details: [book.author, formatPrice(book.priceTry, language)],
+      details: [book.author, formatPrice(book.priceTry)],
       leading,
       badge: <StockBadge stock={book.stock} showsCount />,
     };

@@ -27,6 +27,8 @@ export interface FirebaseClient {
   firestore: Firestore;
   functions: Functions;
   isOnline: () => boolean;
+  /** Set by `reconnectFirestore`. */
+  lastReconnection?: Promise<unknown>;
 }
 
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -63,7 +65,11 @@ export function waitForAuthState(client: FirebaseClient): Promise<void> {
 export async function reconnectFirestore(client: FirebaseClient): Promise<void> {
   if (client.isOnline()) {
     // Both are queued at once, so that no change of the network state falls between them.
-    await Promise.all([disableNetwork(client.firestore), enableNetwork(client.firestore)]);
+    client.lastReconnection = Promise.all([
+      disableNetwork(client.firestore),
+      enableNetwork(client.firestore),
+    ]);
+    await client.lastReconnection;
   }
 }
 

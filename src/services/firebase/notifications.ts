@@ -4,6 +4,7 @@ import {
   type NotificationRecord,
 } from '../../features/notifications/notificationRecord';
 import type { FirebaseClient } from './client';
+import { fetchAllPages } from './reads';
 import { runWriteTransaction } from './runWriteTransaction';
 import { subscribeToQuery, type Observer } from './subscriptions';
 
@@ -34,4 +35,21 @@ export async function markNotificationsRead(client: FirebaseClient, ids: string[
     await transaction.get(firstReference);
     references.forEach((reference) => transaction.update(reference, { isRead: true }));
   });
+}
+
+/** Includes the records that the inbox has not loaded. */
+export async function markAllNotificationsRead(
+  client: FirebaseClient,
+  userId: string,
+): Promise<void> {
+  const unreadQuery = query(
+    collection(client.firestore, 'notifications'),
+    where('userId', '==', userId),
+    where('isRead', '==', false),
+  );
+  const records = await fetchAllPages(client, unreadQuery, notificationRecordSchema);
+  await markNotificationsRead(
+    client,
+    records.map(({ id }) => id),
+  );
 }

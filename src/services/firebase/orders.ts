@@ -8,7 +8,6 @@ import {
   type QueryConstraint,
   type Unsubscribe,
 } from 'firebase/firestore';
-import { documentIdSchema } from '../../features/common/schemas';
 import { orderSchema, type Order } from '../../features/orders/order';
 import { parseOrderNumber } from '../../features/orders/orderNumber';
 import type { OrderStatus } from '../../features/orders/orderStatus';
@@ -39,11 +38,6 @@ export function subscribeToOrder(
   orderId: string,
   observer: Observer<Order | null>,
 ): Unsubscribe {
-  // The id can come from a link, and `doc` throws on one that contains a slash.
-  if (!documentIdSchema.safeParse(orderId).success) {
-    observer.onData(null);
-    return () => {};
-  }
   return subscribeToDocument(doc(client.firestore, 'orders', orderId), orderSchema, observer);
 }
 

@@ -9,8 +9,8 @@ jest.mock('firebase/firestore', () => ({
   getDocFromServer: jest.fn(),
 }));
 
-const fetchTestDocument = () =>
-  fetchDocument({ isOnline: () => true }, {}, z.object({ id: z.string() }));
+const client = { isOnline: () => true };
+const fetchTestDocument = () => fetchDocument(client, {}, z.object({ id: z.string() }));
 
 beforeEach(() => {
   jest.resetAllMocks();
@@ -26,4 +26,10 @@ it('reads from a server that has recovered while Firestore backs off', async () 
 
 it('reports a server that is still down after the reconnection', async () => {
   await expect(fetchTestDocument()).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+it('reconnects once for concurrent reads', async () => {
+  await Promise.allSettled([fetchTestDocument(), fetchTestDocument()]);
+
+  expect(enableNetwork).toHaveBeenCalledTimes(1);
 });

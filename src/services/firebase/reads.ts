@@ -57,13 +57,17 @@ async function readWithReconnection<Snapshot>(
   client: FirebaseClient,
   read: () => Promise<Snapshot>,
 ): Promise<Snapshot> {
+  const { lastReconnection } = client;
   try {
     return await read();
   } catch (error) {
     if (!(error instanceof FirebaseError && error.code === 'unavailable')) {
       throw error;
     }
-    await reconnectFirestore(client);
+    // A reconnection fails every read in progress, so concurrent reads must share one.
+    await (client.lastReconnection === lastReconnection
+      ? reconnectFirestore(client)
+      : client.lastReconnection);
     return read();
   }
 }

@@ -132,9 +132,7 @@ describe('undoFinishSection', () => {
 
     await undoFinishSection(user.client, buildRequest(readingId, 5));
 
-    expect(await readSections(readingId)).toMatchObject([
-      { state: 'taken', finishedAt: null },
-    ]);
+    expect(await readSections(readingId)).toMatchObject([{ state: 'taken', finishedAt: null }]);
   });
 
   it('refuses to exceed the limit', async () => {

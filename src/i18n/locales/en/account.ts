@@ -53,7 +53,8 @@ export const account: typeof tr.account = {
     mailSubject: 'Your Rahle sign-in code',
     mailText:
       'Your sign-in code: {{code}}\n\nIt is valid for {{minutes}} minutes and works once. Do not share it with anyone.\n\nIf you did not ask for this code, ignore this message.',
-    mailPasswordNotice: 'Your address is not verified yet, so using this code cancels your password and signs out your other devices. You can set a new password with “Forgot password?”.',
+    mailPasswordNotice:
+      'Your address is not verified yet, so using this code cancels your password and signs out your other devices. You can set a new password with “Forgot password?”.',
   },
   verification: {
     title: 'Verify your e-mail address',

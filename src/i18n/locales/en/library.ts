@@ -39,7 +39,8 @@ export const library: typeof tr.library = {
 };
 
 export const libraryErrors: typeof tr.libraryErrors = {
-  invalidMediaKey: 'Enter the file’s path, such as books/title.json, not its full address. Marks such as ? # % : cannot be used.',
+  invalidMediaKey:
+    'Enter the file’s path, such as books/title.json, not its full address. Marks such as ? # % : cannot be used.',
   mediaNotFound: 'The file was not found on the server. Try again later.',
   downloadInterrupted: 'The download did not finish. Check your connection and try again.',
   bookFileInvalid: 'The book arrived incomplete or damaged. Please try again.',

@@ -83,7 +83,7 @@ export const orders: typeof tr.orders = {
     title: 'My orders',
     emptyTitle: 'No orders yet',
     emptyMessage: 'Orders that you place in the Library’s store appear here.',
-    openLibrary: 'Go to the Library',
+    openStore: 'Go to the store',
     signInTitle: 'Sign in to see your orders',
     signInMessage: 'Your orders and their delivery status appear here.',
   },

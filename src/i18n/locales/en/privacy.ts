@@ -21,9 +21,9 @@ export const privacy: typeof tr.privacy = {
       heading: 'The data we process',
       paragraphs: [
         'Identity and contact: your name, your e-mail address, your phone number if you give it, and your delivery address if you place an order.',
-        'Location: the city you choose and your time zone. If you let us use your location, your approximate position is used to find the nearest city.',
+        'Location: the city you choose and your time zone. If you let us use your location, your approximate position is sent to our server to find the nearest city, and is not stored.',
         'Identifiers: your account number, your device’s notification token and, for security, your IP address.',
-        'Use: your readings and sections, the names of people to whom you assign a section, favourite sayings, bookmarks, where you left off in books, orders, notification and language preferences, and what you write to us.',
+        'Use: your readings and sections, the names of people to whom you assign a section, favourite sayings, bookmarks, where you left off in books, orders, notification and language preferences, the record of your acknowledgement and consent, and what you write to us.',
         'When you are signed in, location, contact details and identifiers are linked to your account. Your foundation membership, and use that may reveal your religious belief, are special-category personal data.',
       ],
     },

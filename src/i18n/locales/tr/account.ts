@@ -53,7 +53,8 @@ export const account = {
     mailSubject: 'Rahle giriş kodunuz',
     mailText:
       'Giriş kodunuz: {{code}}\n\nKod {{minutes}} dakika geçerlidir ve bir kez kullanılır. Kimseyle paylaşmayın.\n\nBu kodu siz istemediyseniz bu iletiyi dikkate almayın.',
-    mailPasswordNotice: 'Adresiniz henüz doğrulanmadığı için, bu kodla girdiğinizde şifreniz geçersiz olur ve diğer cihazlardaki oturumlarınız kapanır. Yeni şifreyi “Şifremi unuttum” ile belirleyebilirsiniz.',
+    mailPasswordNotice:
+      'Adresiniz henüz doğrulanmadığı için, bu kodla girdiğinizde şifreniz geçersiz olur ve diğer cihazlardaki oturumlarınız kapanır. Yeni şifreyi “Şifremi unuttum” ile belirleyebilirsiniz.',
   },
   verification: {
     title: 'E-posta adresinizi doğrulayın',

@@ -38,7 +38,8 @@ export const library = {
 };
 
 export const libraryErrors = {
-  invalidMediaKey: 'Dosyanın yolunu yazın; örneğin books/kitap.json. Tam adres yazmayın; ? # % : gibi işaretler kullanılamaz.',
+  invalidMediaKey:
+    'Dosyanın yolunu yazın; örneğin books/kitap.json. Tam adres yazmayın; ? # % : gibi işaretler kullanılamaz.',
   mediaNotFound: 'Dosya sunucuda bulunamadı. Daha sonra yeniden deneyin.',
   downloadInterrupted: 'İndirme tamamlanamadı. Bağlantınızı kontrol edip yeniden deneyin.',
   bookFileInvalid: 'İndirilen dosya eksik ya da bozuk. Lütfen yeniden deneyin.',

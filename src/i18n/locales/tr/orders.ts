@@ -82,7 +82,7 @@ export const orders = {
     title: 'Siparişlerim',
     emptyTitle: 'Henüz siparişiniz yok',
     emptyMessage: 'Kitaplıktaki mağazadan verdiğiniz siparişler burada görünür.',
-    openLibrary: 'Kitaplığa git',
+    openStore: 'Mağazaya git',
     signInTitle: 'Siparişleriniz için giriş yapın',
     signInMessage: 'Verdiğiniz siparişleri ve kargo durumlarını burada izlersiniz.',
   },

@@ -19,9 +19,9 @@ export const privacy = {
       heading: 'İşlenen veriler',
       paragraphs: [
         'Kimlik ve iletişim: adınız, e-posta adresiniz, verirseniz telefonunuz, sipariş verirseniz teslimat adresiniz.',
-        'Konum: seçtiğiniz şehir ve saat diliminiz. Konumunuzu kullanmamıza izin verirseniz yaklaşık konumunuz en yakın şehri bulmak için kullanılır.',
+        'Konum: seçtiğiniz şehir ve saat diliminiz. Konumunuzu kullanmamıza izin verirseniz yaklaşık konumunuz en yakın şehri bulmak için sunucumuza gönderilir; saklanmaz.',
         'Tanımlayıcılar: hesap numaranız, cihazınızın bildirim anahtarı ve güvenlik amacıyla IP adresiniz.',
-        'Kullanım: hatimleriniz ve cüzleriniz, adına cüz ayırdığınız kişilerin adları, favori sözleriniz, yer imleriniz, kitaplarda kaldığınız yer, siparişleriniz, bildirim ve dil tercihleriniz, bize yazdıklarınız.',
+        'Kullanım: hatimleriniz ve cüzleriniz, adına cüz ayırdığınız kişilerin adları, favori sözleriniz, yer imleriniz, kitaplarda kaldığınız yer, siparişleriniz, bildirim ve dil tercihleriniz, aydınlatma ve açık rıza kayıtlarınız, bize yazdıklarınız.',
         'Giriş yaptığınızda konum, iletişim bilgileri ve tanımlayıcılar hesabınızla ilişkilendirilir. Vakıf üyeliğiniz ve dinî inancınızı gösterebilecek kullanım bilgileri özel nitelikli kişisel veridir.',
       ],
     },

@@ -6,33 +6,25 @@ import { Card } from '../../../components/Card';
 import { ToggleRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { setUserRolesContract, type UserSummary } from '../../../features/account/roles';
+import type { Roles, UserSummary } from '../../../features/account/roles';
 import { useCurrentUser } from '../../../hooks/account/useCurrentUser';
-import { USER_SEARCH_KEY } from '../../../hooks/account/useUserSearch';
-import { useCallable } from '../../../hooks/useCallable';
-import { showToast } from '../../../store/toastStore';
 
 interface RolesFormProps {
   user: UserSummary;
-  onSaved: () => void;
+  isPending: boolean;
+  error: Error | null;
+  onSave: (changes: Partial<Roles>) => void;
 }
 
-export function RolesForm({ user, onSaved }: RolesFormProps): ReactElement {
+export function RolesForm({ user, isPending, error, onSave }: RolesFormProps): ReactElement {
   const { t } = useTranslation();
   const [isMember, setIsMember] = useState(user.isMember);
   const [isStaff, setIsStaff] = useState(user.isStaff);
   const isOwnAccount = useCurrentUser()?.id === user.id;
-  const roleChange = useCallable(setUserRolesContract, USER_SEARCH_KEY);
-
   const changes = {
     ...(isMember !== user.isMember && { isMember }),
     ...(isStaff !== user.isStaff && { isStaff }),
   };
-
-  function confirmSave(): void {
-    onSaved();
-    showToast(t('account.members.saved'));
-  }
 
   return (
     <>
@@ -59,17 +51,15 @@ export function RolesForm({ user, onSaved }: RolesFormProps): ReactElement {
           onChange={setIsStaff}
         />
       </Card>
-      {isOwnAccount && !isStaff && !roleChange.error && (
+      {isOwnAccount && !isStaff && !error && (
         <Banner message={t('account.members.ownStaffWarning')} />
       )}
-      <ErrorBanner error={roleChange.error} />
+      <ErrorBanner error={error} />
       <Button
         label={t('common.save')}
         isDisabled={Object.keys(changes).length === 0}
-        isLoading={roleChange.isPending}
-        onPress={() =>
-          roleChange.mutate({ userId: user.id, ...changes }, { onSuccess: confirmSave })
-        }
+        isLoading={isPending}
+        onPress={() => onSave(changes)}
       />
     </>
   );

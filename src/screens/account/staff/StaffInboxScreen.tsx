@@ -9,23 +9,20 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { setFeedbackResolvedContract, type Feedback } from '../../../features/account/feedback';
 import { useInbox } from '../../../hooks/account/useInbox';
 import { useCallable } from '../../../hooks/useCallable';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { showToast } from '../../../store/toastStore';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { FeedbackCard } from './FeedbackCard';
 
 const SEGMENTS = ['open', 'resolved'] as const;
 
 export function StaffInboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const showError = useErrorToast();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('open');
   const inbox = useInbox(segment === 'resolved');
   const resolution = useCallable(setFeedbackResolvedContract);
 
   function toggleResolved({ id, isResolved }: Feedback): void {
-    resolution
-      .mutateAsync({ feedbackId: id, isResolved: !isResolved })
-      .catch((error: unknown) => showToast(getErrorMessage(error)));
+    resolution.mutateAsync({ feedbackId: id, isResolved: !isResolved }).catch(showError);
   }
 
   return (

@@ -9,9 +9,11 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SearchField } from '../../../components/SearchField';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Sheet } from '../../../components/Sheet';
-import type { UserSummary } from '../../../features/account/roles';
-import { useUserSearch } from '../../../hooks/account/useUserSearch';
+import { setUserRolesContract, type UserSummary } from '../../../features/account/roles';
+import { useUserSearch, USER_SEARCH_KEY } from '../../../hooks/account/useUserSearch';
+import { useCallable } from '../../../hooks/useCallable';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { showToast } from '../../../store/toastStore';
 import { RolesForm } from './RolesForm';
 import { UserCard, UserCardSkeleton } from './UserCard';
 
@@ -21,11 +23,18 @@ export function StaffMembersScreen(): ReactElement {
   const [selectedUser, setSelectedUser] = useState<UserSummary | null>(null);
   const emailPrefix = useDebouncedValue(searchText.trim());
   const users = useUserSearch(emailPrefix);
+  const roleChange = useCallable(setUserRolesContract, USER_SEARCH_KEY);
   const closeSheet = (): void => setSelectedUser(null);
 
   function selectUser(user: UserSummary): void {
     Keyboard.dismiss();
+    roleChange.reset();
     setSelectedUser(user);
+  }
+
+  function handleSaveSuccess(): void {
+    closeSheet();
+    showToast(t('account.members.saved'));
   }
 
   return (
@@ -58,9 +67,20 @@ export function StaffMembersScreen(): ReactElement {
           />
         }
       />
-      <Sheet isOpen={selectedUser !== null} onClose={closeSheet}>
+      <Sheet isOpen={selectedUser !== null} isPending={roleChange.isPending} onClose={closeSheet}>
         {selectedUser && (
-          <RolesForm key={selectedUser.id} user={selectedUser} onSaved={closeSheet} />
+          <RolesForm
+            key={selectedUser.id}
+            user={selectedUser}
+            isPending={roleChange.isPending}
+            error={roleChange.error}
+            onSave={(changes) =>
+              roleChange.mutate(
+                { userId: selectedUser.id, ...changes },
+                { onSuccess: handleSaveSuccess },
+              )
+            }
+          />
         )}
       </Sheet>
     </Screen>

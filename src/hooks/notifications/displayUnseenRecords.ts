@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from '../../features/common/dates';
 import { describeEvent } from '../../features/notifications/notificationContent';
 import type { NotificationRecord } from '../../features/notifications/notificationRecord';
 import { isNotificationAllowed } from '../../features/notifications/notificationSettings';
@@ -21,32 +22,37 @@ function getSeenIdsEntry(userId: string): StorageEntry<string[]> {
 
 /**
  * Displays each unread record that this device has not seen. One that the settings forbid at this
- * moment is not raised later; it stays behind the bell. `records` is ordered newest first.
+ * moment is not displayed later; it stays behind the bell, as old ones do after a sign-in. `records` is
+ * ordered newest first.
  */
-export async function raiseNewRecords(
+export async function displayUnseenRecords(
   { storage, localNotifications }: Services,
   userId: string,
   records: NotificationRecord[],
 ): Promise<void> {
   const seenIdsEntry = getSeenIdsEntry(userId);
-  const seenIds = storage.read(seenIdsEntry) ?? [];
+  const seenIds = storage.read(seenIdsEntry);
   const newestRecords = records.slice(0, PAGE_SIZE);
-  const unseenRecords = newestRecords.filter(({ id }) => !seenIds.includes(id));
-  if (unseenRecords.length === 0) {
+  const unseenRecords = newestRecords.filter(({ id }) => !seenIds?.includes(id));
+  if (seenIds && unseenRecords.length === 0) {
     return;
   }
   await storage.write(
     seenIdsEntry,
     newestRecords.map(({ id }) => id),
   );
-  if (!(await prepareDelivery(localNotifications))) {
+  const earliestTime = seenIds ? 0 : Date.now() - DAY_MS;
+  const newRecords = unseenRecords.filter(
+    ({ isRead, createdAt }) => !isRead && createdAt >= earliestTime,
+  );
+  if (newRecords.length === 0 || !(await prepareDelivery(localNotifications))) {
     return;
   }
   const { settings } = useNotificationSettingsStore.getState();
   const timeOfDay = getLocalTimeOfDay(Date.now());
   const t = getTranslator(getLanguage());
-  for (const { id, event, isRead } of unseenRecords.reverse()) {
-    if (!isRead && isNotificationAllowed(settings, event.type, timeOfDay)) {
+  for (const { id, event } of newRecords.reverse()) {
+    if (isNotificationAllowed(settings, event.type, timeOfDay)) {
       await localNotifications.display({ id, type: event.type, ...describeEvent(event, t) });
     }
   }

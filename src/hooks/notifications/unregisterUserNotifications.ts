@@ -17,7 +17,7 @@ export function removeUserNotifications(localNotifications: LocalNotifications):
  * Removes the user's push token and local notifications, and never rejects. Call it before
  * signing out, while the rules still accept the user's write.
  */
-export async function releaseUserNotifications(
+export async function unregisterUserNotifications(
   { firebase, localNotifications }: Services,
   userId: string,
 ): Promise<void> {

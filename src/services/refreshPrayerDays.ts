@@ -9,7 +9,7 @@ import type { Services } from './services';
 const MAX_AGE_MS = 30 * DAY_MS;
 
 /** Fetches and saves the months around `today` that are missing or old. */
-export async function topUpPrayerDays(
+export async function refreshPrayerDays(
   { firebase, storage }: Pick<Services, 'firebase' | 'storage'>,
   cityId: string,
   today: string,

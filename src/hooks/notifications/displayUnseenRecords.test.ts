@@ -1,24 +1,28 @@
 import { createFakeLocalNotifications } from '../../../dev/fakes/fakeLocalNotifications';
 import { buildNotificationRecord } from '../../../dev/testing/notificationFixtures';
 import { createTestServices } from '../../../dev/testing/renderWithServices';
+import { DAY_MS } from '../../features/common/dates';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../../features/notifications/notificationSettings';
 import { getLocalInstant } from '../../features/notifications/reminderTimes';
 import { changeNotificationSettings } from '../../store/notificationSettingsStore';
-import { raiseNewRecords } from './raiseNewRecords';
+import { displayUnseenRecords } from './displayUnseenRecords';
 
-const orderRecord = buildNotificationRecord({ id: 'order' });
+const NOW = getLocalInstant('2027-01-10', '23:00');
+const orderRecord = buildNotificationRecord({ id: 'order', createdAt: NOW });
+const oldRecord = buildNotificationRecord({ id: 'old', createdAt: NOW - 2 * DAY_MS });
 const readingRecord = buildNotificationRecord({
   id: 'reading',
+  createdAt: NOW,
   event: { type: 'reading', readingId: 'weekly', readingTitle: 'Haftalık hatim' },
 });
 
 let services;
 
-const raiseRecords = (...records) => raiseNewRecords(services, 'user', records);
+const displayRecords = (...records) => displayUnseenRecords(services, 'user', records);
 const listDisplayedIds = () => services.localNotifications.getState().displayed.map(({ id }) => id);
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: getLocalInstant('2027-01-10', '23:00') });
+  jest.useFakeTimers({ now: NOW });
   services = createTestServices({
     localNotifications: createFakeLocalNotifications({ isGranted: true }),
   });
@@ -27,15 +31,15 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-it('raises each record once, however often it is seen', async () => {
-  await Promise.all([raiseRecords(orderRecord), raiseRecords(orderRecord)]);
-  await raiseRecords(readingRecord, orderRecord);
+it('displays each record once, however often it is seen', async () => {
+  await Promise.all([displayRecords(orderRecord), displayRecords(orderRecord)]);
+  await displayRecords(readingRecord, orderRecord);
 
   expect(listDisplayedIds()).toEqual(['order', 'reading']);
 });
 
-it('does not raise a record that was read on another device', async () => {
-  await raiseRecords({ ...orderRecord, isRead: true });
+it('does not display a record that was read on another device', async () => {
+  await displayRecords({ ...orderRecord, isRead: true });
 
   expect(listDisplayedIds()).toEqual([]);
 });
@@ -43,10 +47,10 @@ it('does not raise a record that was read on another device', async () => {
 it.each([
   ['order', 'reading'],
   ['reading', 'order'],
-])('with the %s toggle off, raises only the %s record', async (disabledType, expectedId) => {
+])('with the %s toggle off, displays only the %s record', async (disabledType, expectedId) => {
   changeNotificationSettings({ [disabledType]: false });
 
-  await raiseRecords(readingRecord, orderRecord);
+  await displayRecords(readingRecord, orderRecord);
 
   expect(listDisplayedIds()).toEqual([expectedId]);
 });
@@ -54,9 +58,23 @@ it.each([
 it('drops a record that is first seen in quiet hours', async () => {
   changeNotificationSettings({ quietStart: '22:00', quietEnd: '06:00' });
 
-  await raiseRecords(orderRecord);
+  await displayRecords(orderRecord);
   jest.setSystemTime(getLocalInstant('2027-01-11', '10:00'));
-  await raiseRecords(orderRecord);
+  await displayRecords(orderRecord);
 
   expect(listDisplayedIds()).toEqual([]);
+});
+
+it('skips an old record at the first sync after a sign-in', async () => {
+  await displayRecords(orderRecord, oldRecord);
+
+  expect(listDisplayedIds()).toEqual(['order']);
+});
+
+it('displays an old record that arrived while the app was closed', async () => {
+  await displayRecords();
+
+  await displayRecords(oldRecord);
+
+  expect(listDisplayedIds()).toEqual(['old']);
 });

@@ -4,7 +4,7 @@ import { DAY_MS } from '../features/common/dates';
 import { DeviceStorage } from './deviceStorage';
 import { callFunction } from './firebase/callFunction';
 import { getPrayerDaysEntry, readSavedPrayerDays } from './prayerDayStorage';
-import { topUpPrayerDays } from './topUpPrayerDays';
+import { refreshPrayerDays } from './refreshPrayerDays';
 
 jest.mock('./firebase/callFunction', () => ({ callFunction: jest.fn() }));
 
@@ -15,7 +15,7 @@ let storage;
 
 const saveMonths = (months, fetchedAt) =>
   storage.write(getPrayerDaysEntry(CITY_ID), createSavedDays(CITY_ID, months, fetchedAt));
-const topUp = (today) => topUpPrayerDays({ storage }, CITY_ID, today);
+const refreshDays = (today) => refreshPrayerDays({ storage }, CITY_ID, today);
 const listFetchedMonths = () => callFunction.mock.calls.map(([, , input]) => input.month);
 const listSavedDates = () => readSavedPrayerDays(storage, CITY_ID).map((day) => day.date);
 
@@ -27,13 +27,13 @@ beforeEach(() => {
 });
 
 it('saves two whole months ahead', async () => {
-  await topUp('2027-01-31');
+  await refreshDays('2027-01-31');
 
   expect(listSavedDates().at(-1)).toBe('2027-03-31');
 });
 
 it('fetches the current month first', async () => {
-  await topUp('2027-01-10');
+  await refreshDays('2027-01-10');
 
   expect(listFetchedMonths()).toEqual(['2027-01', '2026-12', '2027-02', '2027-03']);
 });
@@ -41,7 +41,7 @@ it('fetches the current month first', async () => {
 it('fetches only the months that are missing', async () => {
   await saveMonths(JANUARY_MONTHS);
 
-  await topUp('2027-02-01');
+  await refreshDays('2027-02-01');
 
   expect(listFetchedMonths()).toEqual(['2027-04']);
 });
@@ -49,7 +49,7 @@ it('fetches only the months that are missing', async () => {
 it('fetches a month again after 30 days', async () => {
   await saveMonths(JANUARY_MONTHS, Date.now() - 30 * DAY_MS);
 
-  await topUp('2027-01-10');
+  await refreshDays('2027-01-10');
 
   expect(listFetchedMonths()).toHaveLength(4);
 });
@@ -57,7 +57,7 @@ it('fetches a month again after 30 days', async () => {
 it('drops the months that have passed', async () => {
   await saveMonths(JANUARY_MONTHS);
 
-  await topUp('2027-02-01');
+  await refreshDays('2027-02-01');
 
   expect(listSavedDates()[0]).toBe('2027-01-01');
 });
@@ -66,7 +66,7 @@ it('keeps the saved days when a fetch fails', async () => {
   await saveMonths(['2027-01'], 0);
   callFunction.mockRejectedValue(new Error('unreachable'));
 
-  await expect(topUp('2027-01-10')).rejects.toThrow('unreachable');
+  await expect(refreshDays('2027-01-10')).rejects.toThrow('unreachable');
 
   expect(listSavedDates()).toHaveLength(31);
 });

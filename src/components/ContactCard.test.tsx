@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { renderWithServices } from '../../../dev/testing/renderWithServices';
-import { tr } from '../../i18n/locales/tr';
+import { renderWithServices } from '../../dev/testing/renderWithServices';
+import { tr } from '../i18n/locales/tr';
 import { ContactCard } from './ContactCard';
 
 const card = <ContactCard name="Örnek Vakfı" lines={[]} phone="02120000000" email={null} />;
