@@ -14,7 +14,7 @@ import {
   openScenario,
   runSteps,
   submitUnderFault,
-  readFieldValues,
+  waitForPushToken,
 } from '../support/faults';
 import { TYPED_TEXT } from '../support/faultScenarios';
 import { expect, test } from '../support/fixtures';
@@ -169,8 +169,7 @@ for (const fault of FAULTS) {
     test('a user can sign out', async ({ openDevice }) => {
       const signOutLabel = t('account.profile.signOut');
       const device = await openScenario(openDevice, { path: '/profile', taps: [signOutLabel] });
-      // Firestore connects only once Auth has started.
-      await expect.poll(() => readFieldValues('notificationPrefs', 'userId')).toEqual([user.id]);
+      await waitForPushToken();
       await device[fault]();
 
       await getControl(device, signOutLabel).click();

@@ -10,6 +10,7 @@ import {
   submitUnderFault,
   skipTimeoutsUntilVisible,
   readFieldValues,
+  waitForPushToken,
 } from '../support/faults';
 import {
   expectProfile,
@@ -99,6 +100,7 @@ for (const fault of FAULTS) {
       test(`${name} is stored only by a second attempt`, async ({ openDevice }) => {
         const device = await openScenario(openDevice, write);
         const submitButton = getControl(device, write.submitLabel);
+        await waitForPushToken();
 
         await submitUnderFault(device, submitButton, fault, 'firestore');
         await expect(getVisibleText(device, t('errors.unreachable'))).toBeVisible();

@@ -73,6 +73,13 @@ export async function skipTimeoutsUntilVisible({ page }: Device, locator: Locato
   }).toPass({ intervals: [0], timeout: 15_000 });
 }
 
+/** The app's last write at start-up. If its commit stalled, Firestore would send nothing else. */
+export async function waitForPushToken(): Promise<void> {
+  await expect
+    .poll(() => readFieldValues('notificationPrefs', 'pushToken'), { intervals: [50] })
+    .toEqual([expect.any(String)]);
+}
+
 /** Clicks `control` while `server` has `fault`, and lets a stalled request time out. */
 export async function submitUnderFault(
   device: Device,
