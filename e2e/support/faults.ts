@@ -73,11 +73,16 @@ export async function skipTimeoutsUntilVisible({ page }: Device, locator: Locato
   }).toPass({ intervals: [0], timeout: 15_000 });
 }
 
-/** The app's last write at start-up. If its commit stalled, Firestore would send nothing else. */
-export async function waitForPushToken(): Promise<void> {
-  await expect
-    .poll(() => readFieldValues('notificationPrefs', 'pushToken'), { intervals: [50] })
-    .toEqual([expect.any(String)]);
+/**
+ * The app syncs its settings at start-up, possibly just as a fault begins. A stalled commit of
+ * that sync would keep Firestore from sending the request under test.
+ */
+export async function exemptSettingsCommits({ page }: Device): Promise<void> {
+  await page.route(/documents:commit/, (route) =>
+    route.request().postData()?.includes('/notificationPrefs/')
+      ? route.continue()
+      : route.fallback(),
+  );
 }
 
 /** Clicks `control` while `server` has `fault`, and lets a stalled request time out. */

@@ -70,12 +70,17 @@ export class ReaderDriver {
     await expect.poll(() => this.getVisibleWords()).toContain(word);
   }
 
-  /** A point on the upper part of the page, which no control covers. */
-  async getPoint(widthFraction: number): Promise<[x: number, y: number]> {
+  private async getFrameBox(): Promise<Pick<DOMRect, 'x' | 'y' | 'width' | 'height'>> {
     const box = await this.page.locator('iframe').boundingBox();
     if (!box) {
       throw new Error('the reader’s iframe is not on screen');
     }
+    return box;
+  }
+
+  /** A point on the upper part of the page, which no control covers. */
+  async getPoint(widthFraction: number): Promise<[x: number, y: number]> {
+    const box = await this.getFrameBox();
     return [box.x + box.width * widthFraction, box.y + box.height * 0.4];
   }
 
@@ -86,7 +91,10 @@ export class ReaderDriver {
   /** Taps where `element` is drawn. The layer that listens for gestures lies above it. */
   async tapElement(element: Locator): Promise<void> {
     await this.waitForRest();
-    await element.tap({ force: true });
+    // Playwright's own box can be a page off for an inline element in a later column.
+    const { x, y, width, height } = await element.evaluate((node) => node.getBoundingClientRect());
+    const frameBox = await this.getFrameBox();
+    await this.page.touchscreen.tap(frameBox.x + x + width / 2, frameBox.y + y + height / 2);
   }
 
   async tapEdge(side: 'left' | 'right', tapCount = 1): Promise<void> {

@@ -22,6 +22,9 @@ async function measureInPageMs(
   }
   do {
     await new Promise(requestAnimationFrame);
+    if (performance.now() - startTime > 15_000) {
+      throw new Error(`expectedText "${expectedText}" did not appear within 15 s`);
+    }
   } while (countMatches() <= initialMatchCount);
   return performance.now() - startTime;
 }

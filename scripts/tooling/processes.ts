@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 
 const LOG_DIRECTORY = 'build/logs';
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
-const INTERRUPTED_EXIT_CODE = 130;
+export const INTERRUPTED_EXIT_CODE = 130;
 
 /** A failure whose message is all that the developer needs, so it has no stack trace. */
 export class ScriptError extends Error {}

@@ -31,9 +31,13 @@ function pickBackgroundColor(title: string): string | undefined {
   return coverColors.backgrounds[checksum % coverColors.backgrounds.length];
 }
 
-/** The largest size at which the title's longest word fits on a line. */
+/** The largest size at which the title's longest word fits on a line, and all of it on about three. */
 function getTitleFontSize(title: string, lineWidth: number): number {
-  const letterCount = Math.max(7, ...title.split(/[\s-]/).map((word) => word.length));
+  const letterCount = Math.max(
+    7,
+    Math.min(title.length / 2.5, 16),
+    ...title.split(/[\s-]/).map((word) => word.length),
+  );
   return lineWidth / (letterCount * LETTER_WIDTH_EM);
 }
 

@@ -39,6 +39,12 @@ describe('searchBook', () => {
     expect(result!.textAfter).toMatch(/^( kelimeler)+…$/);
   });
 
+  it('starts the context with the match’s own paragraph', () => {
+    const [result] = searchTexts(['Başlık\nBir kandil yandı.'], 'kandil');
+
+    expect(result!.textBefore).toBe('Bir ');
+  });
+
   it('stops at maxResultCount, in reading order', () => {
     const results = searchTexts(['su su', 'su su'], 'su', 3);
 

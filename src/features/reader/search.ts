@@ -72,8 +72,10 @@ function createOffsetMapper(text: string): (foldedOffset: number) => number {
 function createResult(text: string, location: BookLocation, endOffset: number): SearchResult {
   const { chapterIndex, characterOffset } = location;
   const sliceText = (start: number, end: number): string =>
-    text.slice(Math.max(0, start), end).replace(/\s+/g, ' ');
-  const contextStart = characterOffset - LEADING_CONTEXT_LENGTH;
+    text.slice(start, end).replace(/\s+/g, ' ');
+  // Starting with the previous block would run a heading into the sentence.
+  const blockStart = text.lastIndexOf('\n', characterOffset) + 1;
+  const contextStart = Math.max(blockStart, characterOffset - LEADING_CONTEXT_LENGTH);
   const contextEnd = endOffset + TRAILING_CONTEXT_LENGTH;
   const textBefore = sliceText(contextStart, characterOffset);
   const textAfter = sliceText(endOffset, contextEnd);
@@ -82,7 +84,8 @@ function createResult(text: string, location: BookLocation, endOffset: number): 
     location,
     length: endOffset - characterOffset,
     // An ellipsis replaces the word that the context cuts.
-    textBefore: contextStart > 0 ? textBefore.replace(/^\S* ?/, '…') : textBefore.trimStart(),
+    textBefore:
+      contextStart > blockStart ? textBefore.replace(/^\S* ?/, '…') : textBefore.trimStart(),
     matchedText: sliceText(characterOffset, endOffset),
     textAfter:
       contextEnd < text.length ? textAfter.replace(/[.,;:]? ?\S*$/, '…') : textAfter.trimEnd(),
