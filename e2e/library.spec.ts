@@ -121,3 +121,14 @@ test('a download is deleted after a confirmation', async ({ openDevice, t }) => 
   await device.open('/library');
   await expect(getBookButton(device, 'download', TITLE)).toBeVisible();
 });
+
+test('keeps its segment after a visit to another tab', async ({ openDevice, t }) => {
+  const { page } = await openDevice({ path: '/library' });
+  const getTab = (name) => page.getByRole('tab', { name });
+  await getTab(t('library.segments.audio')).click();
+
+  await getTab(t('common.tabs.Home')).click();
+  await getTab(t('common.tabs.Library')).click();
+
+  await expect(page.getByText(t('audio.emptyTitle'))).toBeVisible();
+});

@@ -131,6 +131,26 @@ test.describe('sign-in', () => {
     await expectSignedIn(device, login);
   });
 
+  test('keeps the code’s screen open after a back press during the request', async ({
+    openDevice,
+    t,
+  }) => {
+    const login = buildTestLogin();
+    await createAccount(login);
+    const device = await openDevice({ path: '/profile' });
+    const { page } = device;
+    await openSignInOption(device, 'withCode');
+    await getField(page, t('account.fields.email')).fill(login.email);
+    await device.stallConnections(['functions']);
+    await getButton(page, t('account.signInCode.send')).click();
+
+    await getButton(page, t('common.back')).click();
+    await device.restoreConnections();
+    await waitForSignInCode(login.email);
+
+    await expect(getField(page, t('account.signInCode.code'))).toBeVisible();
+  });
+
   test('works with the new password after a reset', async ({ openDevice, t }) => {
     const device = await openDevice({ path: '/profile' });
     await openSignInOption(device, 'forgotPassword');

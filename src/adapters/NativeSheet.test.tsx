@@ -7,9 +7,9 @@ jest.mock('@lodev09/react-native-true-sheet', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   return {
-    TrueSheet: function TrueSheet({ ref, onDidDismiss }) {
+    TrueSheet: function TrueSheet({ ref, ...props }) {
       useImperativeHandle(ref, () => mockSheet);
-      return <View testID="sheet" onDidDismiss={onDidDismiss} />;
+      return <View testID="sheet" {...props} />;
     },
   };
 });
@@ -102,5 +102,16 @@ describe('when the native call rejects', () => {
     screen.rerender(createSheet(true));
 
     expect(mockSheet.present).toHaveBeenCalledTimes(2);
+  });
+});
+
+it('consumes Android’s back press while it is not dismissible', () => {
+  render(<NativeSheet isOpen isDismissible={false} onClose={onClose} />);
+
+  const { dismissible, onBackPress } = screen.getByTestId('sheet').props;
+
+  expect({ dismissible, isConsumed: onBackPress() }).toEqual({
+    dismissible: false,
+    isConsumed: true,
   });
 });

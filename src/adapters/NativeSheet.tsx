@@ -66,6 +66,8 @@ export function NativeSheet({
       ref={sheet}
       scrollableRef={scrollView}
       dismissible={isDismissible}
+      // Otherwise the navigator gets the back press that an undismissible sheet ignores.
+      onBackPress={() => true}
       detents={['auto']}
       // `dimmed={false}` would also stop a tap outside from closing the sheet.
       dimOpacity={isDimmed ? 0.5 : 0}

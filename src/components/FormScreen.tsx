@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useErrorMessage } from '../hooks/useErrorMessage';
@@ -27,11 +27,18 @@ function DiscardGuard({ hasUnsavedInput, isSubmitting }: DiscardGuardProps): Rea
     setBlockedAction(data.action);
   });
 
+  const resumeAction = useEffectEvent((action: NavigationAction) => {
+    setBlockedAction(null);
+    // If the submission has opened the next screen, the action would close that one.
+    if (navigation.isFocused()) {
+      navigation.dispatch(action);
+    }
+  });
   useEffect(() => {
     if (blockedAction && !isBlocking) {
-      navigation.dispatch(blockedAction);
+      resumeAction(blockedAction);
     }
-  }, [blockedAction, isBlocking, navigation]);
+  }, [blockedAction, isBlocking]);
 
   return (
     <DiscardSheet

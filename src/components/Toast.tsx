@@ -29,7 +29,11 @@ export function Toast(): ReactElement | null {
   };
   return (
     // It stays mounted, because it misses a keyboard that opened before it did.
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <KeyboardAvoidingView
+      enabled={toast !== null}
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
       {toast && (
         <View role="status" style={[styles.toast, toastStyle]}>
           <Text variant="captionStrong" color="background" align="center">

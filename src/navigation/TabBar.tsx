@@ -47,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isSelected}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, route.params)}
             >
               <View style={[styles.iconPill, isSelected && { backgroundColor: colors.brand }]}>
                 <Icon

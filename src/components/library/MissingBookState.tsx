@@ -14,7 +14,8 @@ export function MissingBookState(): ReactElement {
       message={t('library.missingMessage')}
       action={{
         label: t('library.backToLibrary'),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Library', merge: true }, { pop: true }),
       }}
     />
   );

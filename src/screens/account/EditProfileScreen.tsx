@@ -9,14 +9,15 @@ import { FormScreen } from '../../components/FormScreen';
 import { createNextFieldProps, PHONE_INPUT_PROPS } from '../../components/inputProps';
 import { profileDetailsSchema, type ProfileDetails } from '../../features/account/registration';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useServices } from '../../hooks/useServices';
-import type { ScreenProps } from '../../navigation/routes';
 import { saveProfileDetails } from '../../services/firebase/users';
 import { showToast } from '../../store/toastStore';
 import { DisplayNameField } from './AccountFields';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeForm = useCloseForm();
   const { firebase } = useServices();
   const user = useCurrentUser();
   const form = useForm({
@@ -27,7 +28,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   async function saveDetails(details: ProfileDetails): Promise<void> {
     await saveProfileDetails(firebase, details);
     showToast(t('common.saved'));
-    navigation.goBack();
+    closeForm();
   }
 
   return (

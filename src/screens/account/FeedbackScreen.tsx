@@ -14,14 +14,15 @@ import {
 } from '../../features/account/feedback';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useCallable } from '../../hooks/useCallable';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useDocumentId } from '../../hooks/useDocumentId';
-import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toastStore';
 
 const feedbackFormSchema = z.object({ text: feedbackTextSchema });
 
-export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactElement {
+export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeForm = useCloseForm();
   const user = useCurrentUser();
   const feedbackId = useDocumentId();
   const submission = useCallable(submitFeedbackContract);
@@ -31,7 +32,7 @@ export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactEl
   async function sendFeedback({ text }: { text: string }): Promise<void> {
     await submission.mutateAsync({ id: feedbackId, kind: 'feedback', text });
     showToast(t('account.feedback.sent'));
-    navigation.goBack();
+    closeForm();
   }
 
   return (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +15,15 @@ import {
 } from '../../features/readings/readingContracts';
 import { useTurkeyDate } from '../../hooks/readings/useTurkeyDate';
 import { useCallable } from '../../hooks/useCallable';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useDocumentId } from '../../hooks/useDocumentId';
 import type { ScreenProps } from '../../navigation/routes';
 
 const EMPTY_FIELDS: ReadingFields = { title: '', intention: '', dueDate: null };
 
-export function ReadingFormScreen({ route, navigation }: ScreenProps<'ReadingForm'>): ReactElement {
+export function ReadingFormScreen({ route }: ScreenProps<'ReadingForm'>): ReactElement {
   const { t } = useTranslation();
+  const closeForm = useCloseForm();
   const today = useTurkeyDate();
   const newReadingId = useDocumentId();
   const { readingId = newReadingId, initialValues = EMPTY_FIELDS } = route.params ?? {};
@@ -33,11 +36,7 @@ export function ReadingFormScreen({ route, navigation }: ScreenProps<'ReadingFor
 
   async function saveReading(fields: ReadingFields): Promise<void> {
     await mutation.mutateAsync({ readingId, ...fields });
-    if (isEditing) {
-      navigation.goBack();
-    } else {
-      navigation.replace('ReadingDetail', { readingId });
-    }
+    closeForm(isEditing ? undefined : StackActions.replace('ReadingDetail', { readingId }));
   }
 
   return (

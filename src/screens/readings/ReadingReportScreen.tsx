@@ -8,17 +8,16 @@ import { FormScreen } from '../../components/FormScreen';
 import { Text } from '../../components/Text';
 import { reportReasonSchema, submitFeedbackContract } from '../../features/account/feedback';
 import { useCallable } from '../../hooks/useCallable';
+import { useCloseForm } from '../../hooks/useCloseForm';
 import { useDocumentId } from '../../hooks/useDocumentId';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toastStore';
 
 const reportSchema = z.object({ text: reportReasonSchema });
 
-export function ReadingReportScreen({
-  route,
-  navigation,
-}: ScreenProps<'ReadingReport'>): ReactElement {
+export function ReadingReportScreen({ route }: ScreenProps<'ReadingReport'>): ReactElement {
   const { t } = useTranslation();
+  const closeForm = useCloseForm();
   const id = useDocumentId();
   const mutation = useCallable(submitFeedbackContract);
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { text: '' } });
@@ -26,7 +25,7 @@ export function ReadingReportScreen({
   async function sendReport({ text }: { text: string }): Promise<void> {
     await mutation.mutateAsync({ id, kind: 'report', readingId: route.params.readingId, text });
     showToast(t('readings.report.sent'));
-    navigation.goBack();
+    closeForm();
   }
 
   return (
