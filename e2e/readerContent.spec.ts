@@ -20,22 +20,25 @@ test.describe('jumps', () => {
   });
 
   test('reopens the search at the result that was opened last', async ({ readBook, t }) => {
-    const reader = await readBook();
-    await reader.search('c1w');
-    const result = reader.page.getByRole('dialog').getByRole('button', { name: 'c1w30' }).last();
-    await reader.page.getByText(t('reader.search.firstResults', { count: 50 })).hover();
+    const paragraphs = Array.from(
+      { length: 40 },
+      (_, index) => `<p>kandil ${index}. ${'söz '.repeat(index)}</p>`,
+    );
+    const reader = await readBook({ chapters: [paragraphs.join('')] });
+    await reader.search('kandil');
+    const result = reader.getButton(/%\d+ ?kandil 25\./);
+    await reader.getButton(/kandil 0\./).hover();
     await expect(async () => {
       await reader.page.mouse.wheel(0, 400);
       await expect(result).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
-    const resultText = await result.textContent();
-    await reader.page.getByRole('button').filter({ hasText: resultText }).first().click();
+    await result.click();
+    // Unlike a phone's modal, the browser's focuses its last button, which scrolls the list.
+    await reader.page.evaluate(() => (HTMLElement.prototype.focus = () => {}));
 
     await reader.pressControl(t('reader.search.title'));
 
-    await expect(
-      reader.page.getByRole('button').filter({ hasText: resultText }).first(),
-    ).toBeInViewport();
+    await expect(result).toBeInViewport();
   });
 
   test('returns from the table of contents to the page that was left', async ({ readBook }) => {
