@@ -1,11 +1,20 @@
 // The loading and failed states that the areas' own scripts do not reach.
+import { storeReading } from '../../dev/seed/readingDocuments';
 import { buildSaying } from '../../dev/testing/buildSaying';
 import { createPrayerDaysStorage, ISTANBUL } from '../../dev/testing/prayerTimes';
+import { multiplyDocuments } from '../../dev/testing/storeDocuments';
 import { storeSayings } from '../../dev/testing/storeSayings';
 import { testLogins } from '../../dev/testLogins';
-import { createDevice, getControl, runSteps, skipTimeoutsUntilVisible } from '../support/faults';
+import { PAGE_SIZE } from '../../src/services/firebase/reads';
+import {
+  createDevice,
+  getControl,
+  runSteps,
+  skipTimeoutsUntilVisible,
+  openScenario,
+} from '../support/faults';
 import { getVisibleText } from '../support/locators';
-import { test } from '../support/screenshotFixtures';
+import { expect, test } from '../support/screenshotFixtures';
 
 const inStaffArea = (tapKey) => ({
   login: testLogins.staff,
@@ -58,4 +67,33 @@ test('a screen that throws', async ({ openDevice, capture, t }) => {
 
   await getControl(device, t('common.retry')).waitFor();
   await capture('crash');
+});
+
+test('a next page that fails', async ({ openDevice, capture, t }) => {
+  await storeReading();
+  await multiplyDocuments('readings', PAGE_SIZE + 1);
+  const device = await openScenario(openDevice, { path: '/readings' });
+  await getVisibleText(device, 'Haftalık hatim').hover();
+  await device.refuseConnections(['firestore']);
+
+  await expect(async () => {
+    await device.page.mouse.wheel(0, 8000);
+    await device.page.clock.fastForward('00:10');
+    await expect(getControl(device, t('common.retry'))).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ timeout: 15_000 });
+  await capture('next-page-failed');
+});
+
+test('a sheet during its request', async ({ openDevice, capture, t }) => {
+  const device = await openScenario(openDevice, {
+    path: '/profile',
+    taps: [t('account.deletion.action')],
+  });
+  await device.stallConnections(['functions']);
+
+  await getControl(device, t('account.deletion.confirm')).click();
+
+  await expect(getControl(device, t('common.cancel'))).toBeDisabled();
+  await getControl(device, t('common.cancel')).scrollIntoViewIfNeeded();
+  await capture('sheet-pending');
 });
